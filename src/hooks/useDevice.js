@@ -1,0 +1,5 @@
+import { useAppServices } from './useServices';
+
+export function useDevice() {
+  return useAppServices().device;
+}

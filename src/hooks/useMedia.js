@@ -1,0 +1,14 @@
+import { useMemo } from 'react';
+import { getMediaSource } from '../services/api/mediaApi';
+import { useUserServices } from './useServices';
+
+// Returns { url, headers }. `size` is 'thumbnail', or undefined for the full file.
+export function useMediaSource(key, size) {
+  const { http } = useUserServices();
+  return useMemo(() => getMediaSource(http, key, size), [http, key, size]);
+}
+
+// Sign-out deletes this directory, and every storage key with it as a prefix.
+export function useUserDirectory() {
+  return useUserServices().namespace;
+}

@@ -1,0 +1,3 @@
+export function getDashboard(http) {
+  return http.get('/dashboard');
+}

@@ -1,0 +1,3 @@
+export function updateOrganisation(http, changes) {
+  return http.patch('/organisation', changes);
+}
