@@ -1,0 +1,95 @@
+import { useEffect, useState } from 'react';
+import {
+  Animated,
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  StyleSheet,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLORS, CONTENT_COLUMN, RADII, SPACING } from '../../constants/theme';
+import ToastHost from './ToastHost';
+
+// iOS refuses to present a Modal while a sibling is being dismissed. The Modal
+// has no native animation and appears after this delay, so that one sheet can
+// replace another in a single render.
+const PRESENTATION_DELAY_MS = 50;
+const SLIDE_DURATION_MS = 160;
+const SLIDE_DISTANCE = 80;
+
+const SheetModal = ({ label, isFullHeight, onRequestClose, children }) => {
+  const insets = useSafeAreaInsets();
+  const [isPresented, setIsPresented] = useState(false);
+  const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    const timeoutId = setTimeout(() => {
+      setIsPresented(true);
+      Animated.timing(translateY, {
+        toValue: 0,
+        duration: SLIDE_DURATION_MS,
+        useNativeDriver: false,
+      }).start();
+    }, PRESENTATION_DELAY_MS);
+    return () => {
+      clearTimeout(timeoutId);
+      translateY.stopAnimation();
+    };
+  }, [translateY]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      visible={isPresented}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onRequestClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.backdrop, { paddingTop: insets.top + SPACING.xl }]}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onRequestClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <Animated.View
+          onAccessibilityEscape={onRequestClose}
+          style={[
+            styles.sheet,
+            isFullHeight && styles.fullHeight,
+            { paddingBottom: insets.bottom, transform: [{ translateY }] },
+          ]}
+        >
+          {children}
+        </Animated.View>
+      </KeyboardAvoidingView>
+      <ToastHost />
+    </Modal>
+  );
+};
+
+export default SheetModal;
+
+const styles = StyleSheet.create({
+  backdrop: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    backgroundColor: COLORS.backdrop,
+  },
+  sheet: {
+    ...CONTENT_COLUMN,
+    flexShrink: 1,
+    borderTopStartRadius: RADII.sheet,
+    borderTopEndRadius: RADII.sheet,
+    backgroundColor: COLORS.surface,
+  },
+  fullHeight: { flex: 1 },
+});

@@ -1,0 +1,9 @@
+import { useTranslation } from 'react-i18next';
+import Screen from '../../components/common/Screen';
+
+const MoreScreen = () => {
+  const { t } = useTranslation();
+  return <Screen title={t('tabs.more')} />;
+};
+
+export default MoreScreen;

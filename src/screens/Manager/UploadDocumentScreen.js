@@ -1,0 +1,9 @@
+import { useTranslation } from 'react-i18next';
+import Screen from '../../components/common/Screen';
+
+const UploadDocumentScreen = () => {
+  const { t } = useTranslation();
+  return <Screen title={t('tabs.documents')} />;
+};
+
+export default UploadDocumentScreen;
