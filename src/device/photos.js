@@ -1,7 +1,7 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
+import { MAX_PHOTO_EDGE_PIXELS } from '@domelda/domain';
 import { launchImageLibrary } from 'react-native-image-picker';
 
-const PHOTO_LONG_EDGE_PX = 1600;
 const JPEG_MIME_TYPE = 'image/jpeg';
 const JPEG_QUALITY = 80;
 
@@ -43,8 +43,8 @@ export async function compressPhoto(uri) {
   const keepMetadata = false;
   const image = await ImageResizer.createResizedImage(
     uri,
-    PHOTO_LONG_EDGE_PX,
-    PHOTO_LONG_EDGE_PX,
+    MAX_PHOTO_EDGE_PIXELS,
+    MAX_PHOTO_EDGE_PIXELS,
     'JPEG',
     JPEG_QUALITY,
     rotationDegrees,
