@@ -1,0 +1,8 @@
+<resources>
+
+    <!-- From Android 12 on, the system draws the launch screen with the app icon. -->
+    <style name="LaunchTheme" parent="AppTheme">
+        <item name="android:windowSplashScreenBackground">@color/page</item>
+    </style>
+
+</resources>
