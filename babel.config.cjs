@@ -1,8 +1,8 @@
 const API_URL_MODULE = './src/device/apiUrl.js';
 const INLINE_API_URL_PLUGIN = 'transform-inline-environment-variables';
 
-// A Babel plugin that transforms nothing. Release builds block cleartext HTTP,
-// so any other API_URL would produce an app that cannot connect.
+// Release builds block cleartext HTTP, so any other API_URL would produce an
+// app that cannot connect.
 function validateApiUrl() {
   const apiUrl = process.env.API_URL ?? '';
   if (!/^https:\/\/[^\s?#]+$/.test(apiUrl) || !URL.canParse(apiUrl)) {
@@ -10,8 +10,9 @@ function validateApiUrl() {
       `A release bundle requires API_URL to be an https URL such as https://domelda.example.org; received "${apiUrl}"`,
     );
   }
-  return { visitor: {} };
 }
+
+const VALIDATE_API_URL_PLUGIN = { visitor: { Program: validateApiUrl } };
 
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
@@ -20,7 +21,9 @@ module.exports = {
       test: API_URL_MODULE,
       env: {
         development: { plugins: [INLINE_API_URL_PLUGIN] },
-        production: { plugins: [validateApiUrl, INLINE_API_URL_PLUGIN] },
+        production: {
+          plugins: [VALIDATE_API_URL_PLUGIN, INLINE_API_URL_PLUGIN],
+        },
       },
     },
   ],
