@@ -1,0 +1,42 @@
+import { createServer } from 'node:http';
+import compression from 'compression';
+import express from 'express';
+import helmet from 'helmet';
+import {
+  handleError,
+  rejectUnknownRoute,
+} from './middlewares/errorHandling.js';
+import { createRealtime } from './realtime/createRealtime.js';
+import { createRouter } from './routes/createRouter.js';
+
+// Keeps responses out of the phone's HTTP cache, which sign-out does not clear.
+function disableCaching(request, response, next) {
+  response.set('Cache-Control', 'no-store');
+  next();
+}
+
+// `dependencies` is { config, database, logger, translator, mailer, pushSender?, mediaStore }.
+// With `realtime` added, it is the context that controllers, services and jobs receive.
+export function createApp(dependencies) {
+  const { config } = dependencies;
+  const app = express();
+  const httpServer = createServer(app);
+  const context = {
+    ...dependencies,
+    realtime: createRealtime(httpServer, dependencies),
+  };
+
+  app.request.context = context;
+  app.set('trust proxy', config.trustedProxyCount);
+  app.set('etag', false);
+  app.use(
+    helmet(),
+    disableCaching,
+    compression(),
+    express.json({ limit: '100kb' }),
+  );
+  app.use(createRouter(config));
+  app.use(rejectUnknownRoute);
+  app.use(handleError);
+  return { httpServer, context };
+}

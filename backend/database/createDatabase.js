@@ -1,0 +1,68 @@
+import knex from 'knex';
+import pg from 'pg';
+
+const POOL_SIZE = 10;
+export const CONNECTION_TIMEOUT_MS = 5000;
+export const QUERY_TIMEOUT_MS = 10_000;
+
+// A due date is a calendar date; pg would parse it into a Date in the local time zone.
+pg.types.setTypeParser(pg.types.builtins.DATE, value => value);
+
+function convertToSnakeCase(identifier) {
+  return identifier.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
+}
+
+function convertToCamelCase(identifier) {
+  return identifier.replace(/_([a-z])/g, (match, letter) =>
+    letter.toUpperCase(),
+  );
+}
+
+function convertRows(rows) {
+  const namePairs = Object.keys(rows[0] ?? {}).map(columnName => [
+    columnName,
+    convertToCamelCase(columnName),
+  ]);
+  return rows.map(row => {
+    const record = {};
+    for (const [columnName, fieldName] of namePairs) {
+      record[fieldName] = row[columnName];
+    }
+    return record;
+  });
+}
+
+// A result is a list of rows, one row, a row count, or pg's result of a raw query.
+function convertResult(result) {
+  if (Array.isArray(result)) {
+    return convertRows(result);
+  }
+  if (result instanceof pg.Result) {
+    return convertRows(result.rows);
+  }
+  return result instanceof Object ? convertRows([result])[0] : result;
+}
+
+// Identifiers are camelCase in the query builder and in results, and snake_case
+// in raw SQL. database.raw() resolves to its rows.
+export function createDatabase(databaseUrl, logger) {
+  return knex({
+    client: 'pg',
+    connection: {
+      connectionString: databaseUrl,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      query_timeout: QUERY_TIMEOUT_MS,
+    },
+    pool: { min: 0, max: POOL_SIZE },
+    acquireConnectionTimeout: CONNECTION_TIMEOUT_MS,
+    // Keeps bound values, such as message text, out of error messages.
+    compileSqlOnError: false,
+    wrapIdentifier: (identifier, quoteIdentifier) =>
+      quoteIdentifier(convertToSnakeCase(identifier)),
+    postProcessResponse: convertResult,
+    log: {
+      warn: message => logger.warn(message),
+      error: message => logger.error(message),
+    },
+  });
+}

@@ -1,0 +1,1 @@
+export const accountJobs = { tasks: {}, schedules: [] };

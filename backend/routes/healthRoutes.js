@@ -1,0 +1,5 @@
+import { getHealth } from '../controllers/healthController.js';
+
+export function addHealthRoutes(router) {
+  router.get('/health', getHealth);
+}
