@@ -21,3 +21,5 @@ export const createDocumentSchema = object({
 });
 
 export const listDocumentsSchema = object(SEARCH_PAGE_FIELDS);
+
+export const getMediaSchema = object({ size: buildEnumField(['thumbnail']) });

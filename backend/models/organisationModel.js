@@ -1,0 +1,3 @@
+export function findOrganisation(database, id) {
+  return database('organisations').where({ id }).first();
+}

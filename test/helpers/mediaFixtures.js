@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+import { getBody } from './apiClient.js';
+
+const PDF_OBJECTS = [
+  '<< /Type /Catalog /Pages 2 0 R >>',
+  '<< /Type /Pages /Kids [3 0 R] /Count 1 >>',
+  '<< /Type /Page /Parent 2 0 R /MediaBox [0 0 595 842] >>',
+];
+
+// Returns a sharp instance of one colour.
+export function createImage(width = 640, height = 480) {
+  return sharp({
+    create: { width, height, channels: 3, background: 'steelblue' },
+  });
+}
+
+export function generateJpeg(width, height) {
+  return createImage(width, height).jpeg({ optimiseCoding: false }).toBuffer();
+}
+
+// Returns a PDF with one empty A4 page.
+export function generatePdf() {
+  const entryCount = PDF_OBJECTS.length + 1;
+  let body = '%PDF-1.4\n';
+  let offsetTable = `xref\n0 ${entryCount}\n0000000000 65535 f \n`;
+  for (const [index, object] of PDF_OBJECTS.entries()) {
+    offsetTable += `${String(body.length).padStart(10, '0')} 00000 n \n`;
+    body += `${index + 1} 0 obj\n${object}\nendobj\n`;
+  }
+  const trailer = `trailer\n<< /Size ${entryCount} /Root 1 0 R >>\nstartxref\n${body.length}\n%%EOF\n`;
+  return Buffer.from(body + offsetTable + trailer);
+}
+
+// Returns the supertest request.
+export function postFile(user, content, fileName = 'photo.jpg') {
+  return user.client.post('/media').attach('file', content, fileName);
+}
+
+// Returns the media key.
+export async function uploadFile(user, content, fileName) {
+  const { key } = await getBody(postFile(user, content, fileName));
+  return key;
+}
+
+export async function uploadPhoto(user) {
+  return uploadFile(user, await generateJpeg());
+}
+
+export function uploadPdf(user, fileName = 'Angebot.pdf') {
+  return uploadFile(user, generatePdf(), fileName);
+}
+
+// Returns the supertest request; the body of a successful response is a Buffer.
+export function getMedia(user, key, query) {
+  return user.client.get(`/media/${key}`, query);
+}
+
+export async function buildDocumentInput(manager, fields) {
+  return {
+    id: randomUUID(),
+    title: 'Hausordnung',
+    scope: 'org',
+    fileKey: fields?.fileKey ?? (await uploadPdf(manager, 'Hausordnung.pdf')),
+    ...fields,
+  };
+}
+
+// Publishes a PDF to the whole organisation, unless `fields` says otherwise.
+export async function createDocument(manager, fields) {
+  const input = await buildDocumentInput(manager, fields);
+  return getBody(manager.client.post('/documents', input));
+}
