@@ -11,7 +11,9 @@ export async function up(database) {
     create index on sessions (user_id);
 
     create table link_tokens (
-      token_hash text primary key,
+      id uuid primary key default gen_random_uuid(),
+      -- Null until the link's e-mail is built.
+      token_hash text unique,
       user_id uuid not null references users,
       kind text not null check (kind in ('invite', 'magic')),
       expires_at timestamptz(3) not null
@@ -23,9 +25,18 @@ export async function up(database) {
       session_id uuid not null references sessions on delete cascade
     );
     create index on push_tokens (session_id);
+
+    -- rate-limiter-flexible fixes these columns and their order. expire is in epoch milliseconds.
+    create table rate_limits (
+      key varchar(255) primary key,
+      points integer not null default 0,
+      expire bigint
+    );
   `);
 }
 
 export async function down(database) {
-  await database.raw('drop table push_tokens, link_tokens, sessions');
+  await database.raw(
+    'drop table rate_limits, push_tokens, link_tokens, sessions',
+  );
 }

@@ -41,3 +41,44 @@ export async function resumeSession(database, token) {
   }
   return user;
 }
+
+export function findSession(database, id) {
+  return database('sessions').where({ id }).first();
+}
+
+export async function updateSession(database, id, fields) {
+  await database('sessions').where({ id }).update(fields);
+}
+
+export async function deleteSession(database, id) {
+  await database('sessions').where({ id }).delete();
+}
+
+// Returns the ids of the deleted sessions.
+export async function deleteUserSessions(
+  database,
+  userConditions,
+  keptSessionId = null,
+) {
+  const sessions = await database('sessions')
+    .whereIn('userId', database('users').where(userConditions).select('id'))
+    .whereNot({ id: keptSessionId })
+    .delete()
+    .returning('id');
+  return sessions.map(({ id }) => id);
+}
+
+export async function deleteExpiredSessions(database) {
+  await database('sessions')
+    .where('lastUsedAt', '<', new Date(Date.now() - SESSION_IDLE_TIMEOUT_MS))
+    .delete();
+}
+
+// A session has one push token, and a token belongs to the last session that registered it.
+export async function replacePushToken(database, sessionId, token) {
+  await database('pushTokens').where({ sessionId }).delete();
+  await database('pushTokens')
+    .insert({ token, sessionId })
+    .onConflict('token')
+    .merge();
+}

@@ -1,1 +1,5 @@
-export function addAccountRoutes() {}
+import { getAccount } from '../controllers/accountController.js';
+
+export function addAccountRoutes(router) {
+  router.get('/account', getAccount);
+}

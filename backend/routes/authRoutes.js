@@ -1,1 +1,16 @@
-export function addAuthRoutes() {}
+import {
+  acceptInvite,
+  acceptMagicLink,
+  createSession,
+  endSession,
+  requestMagicLink,
+} from '../controllers/authController.js';
+import { requireSession } from '../middlewares/authentication.js';
+
+export function addAuthRoutes(router) {
+  router.post('/auth/login', createSession);
+  router.post('/auth/magic', requestMagicLink);
+  router.post('/auth/magic/accept', acceptMagicLink);
+  router.post('/auth/invite/accept', acceptInvite);
+  router.post('/auth/logout', requireSession, endSession);
+}
