@@ -1,9 +1,100 @@
+import { fetchPage } from '../database/pagination.js';
+import { PROVIDER_ACCOUNT_LANGUAGE_SQL } from './threadReaderModel.js';
+import { buildTranslationsSql } from './translationSql.js';
 import { filterVisibleThreads } from './visibility.js';
 
-export async function hasVisibleThread(database, user, ticketId) {
+const LATEST_ACTIVITY_FIRST = {
+  direction: 'desc',
+  columns: { 'threads.lastActivityAt': 'timestamp', 'threads.id': 'uuid' },
+};
+const LONGEST_WAIT_FIRST = {
+  direction: 'asc',
+  columns: { 'threads.needsReplySince': 'timestamp', 'threads.id': 'uuid' },
+};
+
+// In an internal thread the other side is every other manager.
+const THREAD_COLUMNS_SQL = `
+  threads.*, tickets.number as ticket_number, tickets.status as ticket_status,
+  tickets.title, tickets.title_lang, own_reads.read_sequence_number, own_reads.unread_count,
+  coalesce(residents.display_name, providers.company_name) as party_name,
+  coalesce(residents.language, providers.language) as party_language,
+  ${PROVIDER_ACCOUNT_LANGUAGE_SQL} as provider_account_language,
+  case when threads.subject is null then ${buildTranslationsSql('title', 'tickets.id')}
+    else ${buildTranslationsSql('subject', 'threads.id')} end as subject_translations,
+  (select max(read_sequence_number) from thread_reads
+    where thread_id = threads.id and user_id <> :id
+      and (user_role <> :role or threads.kind = 'internal')) as recipient_read_sequence_number`;
+
+function selectThreads(database, user) {
+  return database('threads')
+    .select(database.raw(THREAD_COLUMNS_SQL, user))
+    .join('tickets', 'tickets.id', 'threads.ticketId')
+    .leftJoin('users as residents', 'residents.id', 'threads.residentId')
+    .leftJoin('providers', 'providers.id', 'threads.providerId')
+    .leftJoin('threadReads as ownReads', join =>
+      join
+        .on('ownReads.threadId', 'threads.id')
+        .andOnVal('ownReads.userId', user.id),
+    )
+    .modify(filterVisibleThreads, user);
+}
+
+export function findThread(database, user, threadId) {
+  return selectThreads(database, user).where('threads.id', threadId).first();
+}
+
+export async function findThreadPage(
+  database,
+  user,
+  { ticketId, filter, ...page },
+) {
+  const query = selectThreads(database, user);
+  if (ticketId) {
+    const items = await query
+      .where('threads.ticketId', ticketId)
+      .orderBy('threads.lastActivityAt', 'desc', 'last');
+    return { items, nextCursor: null };
+  }
+  if (filter === 'needsReply') {
+    return fetchPage(
+      query.whereNotNull('threads.needsReplySince'),
+      LONGEST_WAIT_FIRST,
+      page,
+    );
+  }
+  if (filter === 'unread') {
+    query.where('ownReads.unreadCount', '>', 0);
+  }
+  if (filter === 'assignedToCurrentUser') {
+    query.where('tickets.assigneeId', user.id);
+  }
+  return fetchPage(
+    query.whereNotNull('threads.lastActivityAt'),
+    LATEST_ACTIVITY_FIRST,
+    page,
+  );
+}
+
+export async function hasVisibleThread(database, user, conditions) {
   const thread = await database('threads')
     .modify(filterVisibleThreads, user)
-    .where({ ticketId })
+    .where(conditions)
     .first('id');
   return Boolean(thread);
+}
+
+export function listTicketThreads(database, ticketId) {
+  return database('threads').where({ ticketId });
+}
+
+export function insertThreads(database, ticket, threads) {
+  return database('threads')
+    .insert(
+      threads.map(thread => ({
+        ...thread,
+        orgId: ticket.orgId,
+        ticketId: ticket.id,
+      })),
+    )
+    .returning('*');
 }

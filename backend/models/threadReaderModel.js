@@ -21,3 +21,23 @@ const THREAD_READERS_SQL = `
 export function listThreadReaders(database, { orgId, residentId, providerId }) {
   return database.raw(THREAD_READERS_SQL, { orgId, residentId, providerId });
 }
+
+// An author does not need a translation of their own text.
+export function getTargetLanguages(readers, authorId) {
+  const languages = readers
+    .filter(({ userId }) => userId !== authorId)
+    .map(({ language }) => language);
+  return [...new Set(languages)];
+}
+
+// The title is read in every thread that has no subject of its own.
+export async function listTitleLanguages(database, ticket) {
+  const readers = [];
+  for (const thread of await database('threads').where({
+    ticketId: ticket.id,
+    subject: null,
+  })) {
+    readers.push(...(await listThreadReaders(database, thread)));
+  }
+  return getTargetLanguages(readers);
+}

@@ -33,7 +33,7 @@ export function buildManagerTicketEvent(ticket) {
   return buildTicketEvent({ ...ticket, reporterId: null });
 }
 
-// For a change to the thread itself: its subject, readOnly or needsReplySince.
+// For a change to the thread itself: its creation, subject or readOnly.
 export function buildInboxEvent(thread) {
   return {
     name: SOCKET_EVENTS.inboxUpdated,

@@ -19,7 +19,7 @@ export async function authenticateSocket({ database, logger }, socket, next) {
 
 async function canJoinTicket({ database, logger }, user, ticketId) {
   try {
-    return await hasVisibleThread(database, user, ticketId);
+    return await hasVisibleThread(database, user, { ticketId });
   } catch (error) {
     logger.error({ error, ticketId }, 'The access check of ticket:join failed');
     return false;
