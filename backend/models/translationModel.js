@@ -1,0 +1,68 @@
+import { OPEN_TICKET_STATUSES } from '@domelda/domain';
+
+// One JSON parameter holds any number of rows.
+const INSERT_TRANSLATIONS_SQL = `
+  insert into translations (source_id, source_type, language, ticket_id)
+  select * from json_to_recordset(?)
+    as translation("sourceId" uuid, "sourceType" text, language text, "ticketId" uuid)
+  on conflict (source_id, source_type, language) do nothing
+  returning id`;
+
+// A null language selects every language of its source.
+const RESET_FAILED_TRANSLATIONS_SQL = `
+  update translations set status = 'pending'
+  from json_to_recordset(?) as selection("sourceId" uuid, "sourceType" text, language text)
+  where source_id = selection."sourceId" and source_type = selection."sourceType"
+    and translations.language = coalesce(selection.language, translations.language)
+    and status in ('failed', 'rejected')
+  returning id`;
+
+// The key of a translation's job is the translation's id.
+const ACTIVE_JOB_SQL = `
+  select from graphile_worker.jobs
+  where key = translations.id::text and (attempts < max_attempts or locked_at is not null)`;
+
+async function queryTranslationIds(database, sql, rows) {
+  if (rows.length === 0) {
+    return [];
+  }
+  const translations = await database.raw(sql, [JSON.stringify(rows)]);
+  return translations.map(({ id }) => id);
+}
+
+// A row is { sourceType, sourceId, language, ticketId }. Returns the ids of those that were new.
+export function insertMissingTranslations(database, rows) {
+  return queryTranslationIds(database, INSERT_TRANSLATIONS_SQL, rows);
+}
+
+// A selection is { sourceType, sourceId, language }. Returns the ids of the rows set to pending.
+export function resetFailedTranslations(database, selections) {
+  return queryTranslationIds(
+    database,
+    RESET_FAILED_TRANSLATIONS_SQL,
+    selections,
+  );
+}
+
+export async function updateTranslation(database, id, fields) {
+  await database('translations').where({ id }).update(fields);
+}
+
+export async function deleteTranslations(database, sourceType, sourceId) {
+  await database('translations').where({ sourceType, sourceId }).delete();
+}
+
+// Translations without a job that are pending on any ticket, or failed on an open one.
+export async function listRepairableTranslationIds(database) {
+  const translations = await database('translations')
+    .join('tickets', 'tickets.id', 'translations.ticketId')
+    .whereIn('translations.status', ['pending', 'failed'])
+    .where(query =>
+      query
+        .where('translations.status', 'pending')
+        .orWhereIn('tickets.status', OPEN_TICKET_STATUSES),
+    )
+    .whereRaw(`not exists (${ACTIVE_JOB_SQL})`)
+    .select('translations.id');
+  return translations.map(({ id }) => id);
+}
