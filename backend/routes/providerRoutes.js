@@ -1,1 +1,6 @@
-export function addProviderRoutes() {}
+import { providerController } from '../controllers/providerController.js';
+import { addDirectoryRoutes } from './addDirectoryRoutes.js';
+
+export function addProviderRoutes(router) {
+  addDirectoryRoutes(router, '/providers', providerController);
+}
