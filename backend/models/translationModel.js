@@ -66,3 +66,11 @@ export async function listRepairableTranslationIds(database) {
     .select('translations.id');
   return translations.map(({ id }) => id);
 }
+
+// Jobs have no user, so this applies no visibility filter.
+export function lockTicketOfTranslation(database, { ticketId }) {
+  return database('tickets')
+    .where({ id: ticketId })
+    .forNoKeyUpdate()
+    .first('id', 'orgId', 'reporterId');
+}

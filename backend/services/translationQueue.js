@@ -1,7 +1,9 @@
 import { needsTranslation } from '@domelda/domain';
 import { insertMissingTranslations } from '../models/translationModel.js';
+import { runUnitOfWork } from './unitOfWork.js';
 
 const RETRY_COUNT = 3;
+const BATCH_SIZE = 500;
 
 // Jobs with a lower value run first, so a backlog never precedes a new text.
 export const TRANSLATION_PRIORITIES = {
@@ -46,4 +48,13 @@ export async function queueTranslations(
 // `reader` is { userId }, { providerId } or { orgId }: whose reading language changed.
 export function queueLanguageChange(unitOfWork, reader) {
   unitOfWork.jobs.push({ name: 'applyLanguageChange', payload: reader });
+}
+
+// Calls queueBatch(unitOfWork, batch) in one transaction per batch, so that a
+// backlog of any size stays within the query timeout.
+export async function queueInBatches(context, items, queueBatch) {
+  for (let offset = 0; offset < items.length; offset += BATCH_SIZE) {
+    const batch = items.slice(offset, offset + BATCH_SIZE);
+    await runUnitOfWork(context, unitOfWork => queueBatch(unitOfWork, batch));
+  }
 }
