@@ -1,4 +1,5 @@
 import i18n from '../locales/i18n';
+import { getTextDirection } from './textDirection';
 
 const BYTES_PER_KILOBYTE = 1024;
 const MAX_BADGE_COUNT = 99;
@@ -22,7 +23,7 @@ export function joinParts(...parts) {
 // Wraps text in Unicode isolates, so that "4 · 3.1" or "+49 30" keeps its order
 // inside a right-to-left line.
 export function isolateDirection(text) {
-  return i18n.dir() === 'rtl' ? `\u2068${text}\u2069` : text;
+  return getTextDirection() === 'rtl' ? `\u2068${text}\u2069` : text;
 }
 
 export function formatLocation({ propertyName, unitLabel }) {

@@ -1,7 +1,6 @@
-import { isRightToLeftLanguage } from '@domelda/domain';
 import { Text } from 'react-native';
 import { COLORS, FONTS, TYPOGRAPHY } from '../../constants/theme';
-import i18n from '../../locales/i18n';
+import { getTextDirection } from '../../utils/textDirection';
 
 // `language` is that of a user's text, which keeps its own direction.
 const AppText = ({
@@ -12,9 +11,7 @@ const AppText = ({
   style,
   ...textProps
 }) => {
-  const direction = isRightToLeftLanguage(language ?? i18n.language)
-    ? 'rtl'
-    : 'ltr';
+  const direction = getTextDirection(language);
 
   return (
     <Text

@@ -1,7 +1,9 @@
-import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons';
+// The native projects ship the font; the default entry would bundle a second copy.
+// eslint-disable-next-line import/no-unresolved -- the resolver does not read `exports`
+import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/static';
 import { StyleSheet } from 'react-native';
 import { COLORS } from '../../constants/theme';
-import i18n from '../../locales/i18n';
+import { getTextDirection } from '../../utils/textDirection';
 
 const DIRECTIONAL_ICON_PATTERN =
   /^(arrow-(left|right)|chevron-(left|right)|(send|share|reply)(-outline)?|logout|undo)$/;
@@ -9,7 +11,7 @@ const DIRECTIONAL_ICON_PATTERN =
 // Decorative: the control or text beside it carries the label.
 const Icon = ({ name, size = 20, color = COLORS.textSecondary, style }) => {
   const isMirrored =
-    DIRECTIONAL_ICON_PATTERN.test(name) && i18n.dir() === 'rtl';
+    DIRECTIONAL_ICON_PATTERN.test(name) && getTextDirection() === 'rtl';
 
   return (
     <MaterialDesignIcons

@@ -84,9 +84,6 @@ const styles = StyleSheet.create({
     fontFamily: FONTS.regular,
     fontSize: TYPOGRAPHY.body.fontSize,
     color: COLORS.text,
-    // The frame's border shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: { minHeight: 96, maxHeight: 180, textAlignVertical: 'top' },
   action: { marginEnd: -SPACING.md },

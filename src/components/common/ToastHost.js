@@ -1,9 +1,11 @@
 import { useEffect, useRef } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { SPACING } from '../../constants/theme';
 import { repeatLastToast } from './toast';
 import ToastMessage from './ToastMessage';
+
+// Clears the screen header, so that its buttons stay reachable.
+const TOP_OFFSET = 84;
 
 // The library keeps a hidden toast mounted, where a screen reader would find it.
 function renderToast({ isVisible, type, text1, props, hide }) {
@@ -39,7 +41,7 @@ const ToastHost = () => {
   return (
     <Toast
       config={TOAST_CONFIG}
-      topOffset={insets.top + SPACING.sm}
+      topOffset={insets.top + TOP_OFFSET}
       onShow={() => {
         isVisibleRef.current = true;
       }}
