@@ -1,11 +1,42 @@
-import { findAccount } from '../models/userModel.js';
+import {
+  changePasswordSchema,
+  registerPushTokenSchema,
+  updateAccountSchema,
+} from '@domelda/domain';
 import { serializeAccount } from '../serializers/userSerializer.js';
-import { HttpError } from '../utils/HttpError.js';
+import {
+  changeAccount,
+  changePassword,
+  eraseAccount,
+  loadAccount,
+  savePushToken,
+} from '../services/accountService.js';
+import { parseInput } from '../utils/parseInput.js';
 
 export async function getAccount(request, response) {
-  const account = await findAccount(request.context.database, request.user);
-  if (!account) {
-    throw new HttpError('unauthenticated', 'The session has ended');
-  }
+  const account = await loadAccount(request.context, request.user);
   response.json(serializeAccount(account));
+}
+
+export async function updateAccount(request, response) {
+  const changes = parseInput(updateAccountSchema, request.body);
+  await changeAccount(request.context, request.user, changes);
+  await getAccount(request, response);
+}
+
+export async function deleteAccount(request, response) {
+  await eraseAccount(request.context, request.user);
+  response.status(204).end();
+}
+
+export async function updatePassword(request, response) {
+  const input = parseInput(changePasswordSchema, request.body);
+  await changePassword(request.context, request.user, input);
+  response.status(204).end();
+}
+
+export async function registerPushToken(request, response) {
+  const { token } = parseInput(registerPushTokenSchema, request.body);
+  await savePushToken(request.context, request.user, token);
+  response.status(204).end();
 }

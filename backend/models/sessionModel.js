@@ -42,8 +42,8 @@ export async function resumeSession(database, token) {
   return user;
 }
 
-export function findSession(database, id) {
-  return database('sessions').where({ id }).first();
+export function lockSession(database, id) {
+  return database('sessions').where({ id }).forKeyShare().first('id');
 }
 
 export async function updateSession(database, id, fields) {

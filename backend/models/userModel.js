@@ -7,12 +7,8 @@ import {
   filterBySearch,
 } from '../database/search.js';
 import { HttpError } from '../utils/HttpError.js';
+import { NAME_ORDER, selectDirectoryRows } from './directoryModel.js';
 import { findOrganisation } from './organisationModel.js';
-
-const USER_ORDER = {
-  direction: 'asc',
-  columns: { 'users.sortKey': 'text', 'users.id': 'uuid' },
-};
 
 const USER_UNITS_SQL = `(
   select coalesce(json_agg(json_build_object(
@@ -46,7 +42,7 @@ export function listUsers(database, orgId, filters) {
       .select('userId');
     query.whereIn('users.id', residentIds);
   }
-  return fetchPage(query, USER_ORDER, filters);
+  return fetchPage(query, NAME_ORDER, filters);
 }
 
 // Returns undefined when the session has ended.
@@ -89,18 +85,10 @@ export function lockUser(database, orgId, id) {
     .first();
 }
 
-// Serializes the changes that can remove an admin. Take it before any user's lock.
-export async function lockAdminChanges(database, orgId) {
-  await database('organisations')
-    .where({ id: orgId })
-    .forNoKeyUpdate()
-    .first('id');
-}
-
 // The lock keeps the provider from being archived while a user is added to it.
-export function lockActiveProvider(database, orgId, id) {
-  return database('providers')
-    .where({ orgId, id, active: true, archivedAt: null })
+export function lockActiveProvider(database, admin, id) {
+  return selectDirectoryRows(database, admin, 'providers')
+    .where({ id, active: true })
     .forShare()
     .first();
 }

@@ -6,18 +6,23 @@ import {
   findAccount,
   findEnabledUser,
   lockEnabledUser,
-  updateUser,
 } from '../models/userModel.js';
 import { HttpError } from '../utils/HttpError.js';
 import { revokeUserAccess } from './accessRevocation.js';
 import { buildAttemptKey } from './attemptLimit.js';
 import { verifyPassword } from './passwordVerification.js';
 import { runUnitOfWork } from './unitOfWork.js';
+import { applyUserChanges } from './userChanges.js';
 
 // `user` is the locked row. Returns { token, account }, as each sign-in below does.
-async function startSession(database, user, { canResetPassword = false } = {}) {
+async function startSession(
+  unitOfWork,
+  user,
+  { canResetPassword = false } = {},
+) {
+  const { database } = unitOfWork;
   if (!user.joinedAt) {
-    await updateUser(database, user, { joinedAt: new Date() });
+    await applyUserChanges(unitOfWork, user, { joinedAt: new Date() });
   }
   const sessionId = randomUUID();
   const token = await insertSession(database, {
@@ -57,33 +62,35 @@ export async function signInWithPassword(context, { email, password }) {
   if (!isMatch) {
     throw buildCredentialsError();
   }
-  return runUnitOfWork(context, async ({ database }) => {
+  return runUnitOfWork(context, async unitOfWork => {
     // The address or password can have changed during the comparison.
-    const user = await lockEnabledUser(database, { email, passwordHash });
+    const user = await lockEnabledUser(unitOfWork.database, {
+      email,
+      passwordHash,
+    });
     if (!user) {
       throw buildCredentialsError();
     }
-    return startSession(database, user);
+    return startSession(unitOfWork, user);
   });
 }
 
 export function signInWithMagicLink(context, { token }) {
-  return runUnitOfWork(context, async ({ database }) => {
-    const user = await consumeLink(database, 'magic', token);
-    return startSession(database, user, { canResetPassword: true });
+  return runUnitOfWork(context, async unitOfWork => {
+    const user = await consumeLink(unitOfWork.database, 'magic', token);
+    return startSession(unitOfWork, user, { canResetPassword: true });
   });
 }
 
 export function signInWithInvite(context, { token, password, ...changes }) {
   return runUnitOfWork(context, async unitOfWork => {
-    const { database } = unitOfWork;
-    const user = await consumeLink(database, 'invite', token);
-    await updateUser(database, user, {
+    const user = await consumeLink(unitOfWork.database, 'invite', token);
+    await applyUserChanges(unitOfWork, user, {
       ...changes,
       passwordHash: await hash(password),
     });
     await revokeUserAccess(unitOfWork, { id: user.id });
-    return startSession(database, user);
+    return startSession(unitOfWork, user);
   });
 }
 
