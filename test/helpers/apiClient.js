@@ -29,3 +29,8 @@ export async function getItems(request) {
   const { items } = await getBody(request);
   return items;
 }
+
+export async function getItemIds(request) {
+  const items = await getItems(request);
+  return items.map(({ id }) => id);
+}

@@ -133,3 +133,29 @@ export async function createThreadsFixture(server) {
     internalThread: await getInternalThread(manager, ticket.id),
   };
 }
+
+// Oldest first.
+export async function getHistory(user, ticketId) {
+  const historyEvents = await getItems(
+    user.client.get(`/tickets/${ticketId}/history`, { limit: 100 }),
+  );
+  return historyEvents.reverse();
+}
+
+// Oldest first.
+export async function getMessages(user, threadId) {
+  const messages = await getItems(
+    user.client.get(`/threads/${threadId}/messages`, { limit: 100 }),
+  );
+  return messages.reverse();
+}
+
+export function markThreadRead(user, threadId, sequenceNumber) {
+  return getBody(
+    user.client.post(`/threads/${threadId}/read`, { sequenceNumber }),
+  );
+}
+
+export function getWorkOrder(user, workOrderId) {
+  return getBody(user.client.get(`/work-orders/${workOrderId}`));
+}
