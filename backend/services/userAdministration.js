@@ -78,6 +78,16 @@ export function inviteUser(context, admin, input) {
   );
 }
 
+// A reactivated user of an inactive provider would occupy their address without access.
+async function assertProviderActive(database, admin, { providerId }) {
+  if (providerId && !(await lockActiveProvider(database, admin, providerId))) {
+    throw new HttpError(
+      'user_inactive',
+      `providerId ${providerId} is inactive or archived`,
+    );
+  }
+}
+
 export function changeUser(context, admin, userId, changes) {
   return runUnitOfWork(context, async unitOfWork => {
     const { database } = unitOfWork;
@@ -87,6 +97,9 @@ export function changeUser(context, admin, userId, changes) {
       'User',
     );
     assertFieldsMatchRole(user.role, changes);
+    if (changes.active && !user.active) {
+      await assertProviderActive(database, admin, user);
+    }
 
     const { email } = await applyUserChanges(unitOfWork, user, changes, admin);
     // The correction has ended the invite that went to the old address.

@@ -69,3 +69,16 @@ export async function getConcurrentStatuses(requestCount, sendRequest) {
   );
   return responses.map(({ status }) => status).sort();
 }
+
+// Returns 200 while the client's session is valid, and 401 after it has ended.
+export async function getAccountStatus({ client }) {
+  const response = await client.get('/account');
+  return response.status;
+}
+
+export async function backdateLinks({ database }, userId, ageMs) {
+  await database.raw(
+    `update link_tokens set expires_at = expires_at - ? * interval '1 millisecond' where user_id = ?`,
+    [ageMs, userId],
+  );
+}
