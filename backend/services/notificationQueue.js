@@ -1,18 +1,24 @@
-// Backoff is exponential, so 12 attempts span about 15 hours.
-export const NOTIFICATION_MAX_ATTEMPTS = 12;
+// Backoff is exponential, so 12 attempts span about 16 hours.
+const MAX_ATTEMPTS = 12;
 
-// An event is { type, ticketId, actorId } and, by type:
-//   ticket_created, long_runner: nothing more
-//   message: threadId, messageId
+export function queueNotificationJob(unitOfWork, name, payload, delaySeconds) {
+  unitOfWork.jobs.push({
+    name,
+    payload,
+    delaySeconds,
+    maxAttempts: MAX_ATTEMPTS,
+  });
+}
+
+// An event is { type, ticketId, actorId? } and, by type:
+//   ticket_created: nothing more
+//   message: threadId, messageId, actorRole
 //   status: status
 //   assigned: assigneeId
 //   work_order: workOrderId, status ('pending' for a new order)
-//   reply_overdue: threadId
+//   long_runner: dayCount
+//   reply_overdue: threadId, dayCount
 // The job finds the recipients, so the request pays for one job row only.
 export function queueNotification(unitOfWork, event) {
-  unitOfWork.jobs.push({
-    name: 'dispatchNotification',
-    payload: event,
-    maxAttempts: NOTIFICATION_MAX_ATTEMPTS,
-  });
+  queueNotificationJob(unitOfWork, 'dispatchNotification', event);
 }

@@ -1,0 +1,29 @@
+const RECIPIENT_SQL = `
+  select users.role, users.display_name, users.email, users.language,
+    users.notify_by_email, users.notify_by_push,
+    case users.role when 'manager' then organisations.manager_language else users.language end
+      as reading_language
+  from users
+  join organisations on organisations.id = users.org_id
+  left join providers on providers.id = users.provider_id
+  where users.id = ? and users.active and providers.active is not false`;
+
+// Returns undefined for an inactive user and for a user of an inactive provider.
+export async function findUserRecipient(database, userId) {
+  const [recipient] = await database.raw(RECIPIENT_SQL, [userId]);
+  return recipient;
+}
+
+// Returns undefined for an inactive provider.
+export function findProviderRecipient(database, providerId) {
+  return database('providers')
+    .where({ id: providerId, active: true })
+    .first('email', 'language', 'language as readingLanguage');
+}
+
+export function listPushTokens(database, userId) {
+  return database('pushTokens')
+    .join('sessions', 'sessions.id', 'pushTokens.sessionId')
+    .where('sessions.userId', userId)
+    .select('pushTokens.token');
+}
