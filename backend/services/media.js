@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { rename, rm, stat } from 'node:fs/promises';
+import { rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { IMAGE_MIME_TYPES, PDF_MIME_TYPE } from '@domelda/domain';
 import { fileTypeFromFile } from 'file-type';
+import { convertImage } from '../images/convertImage.js';
 import { findVisibleMedia, insertMedia } from '../models/mediaModel.js';
 import { normalizeFileName } from '../utils/fileNames.js';
 import {
@@ -10,7 +11,6 @@ import {
   buildInputError,
   requireRecord,
 } from '../utils/HttpError.js';
-import { writeImageVariants } from './imageVariants.js';
 
 async function detectMimeType(path) {
   const { mime } = (await fileTypeFromFile(path)) ?? {};
@@ -24,18 +24,17 @@ async function detectMimeType(path) {
 }
 
 // Replaces the received file with its variants.
-async function writeVariants(path, mimeType, stagingDirectory) {
+async function writeVariants(file, mimeType, stagingDirectory) {
   if (mimeType === PDF_MIME_TYPE) {
-    const { size } = await stat(path);
-    await rename(path, join(stagingDirectory, 'full'));
-    return { sizeBytes: size };
+    await rename(file.path, join(stagingDirectory, 'full'));
+    return { sizeBytes: file.sizeBytes };
   }
-  const imageFields = await writeImageVariants(path, stagingDirectory);
-  await rm(path);
+  const imageFields = await convertImage(file, mimeType, stagingDirectory);
+  await rm(file.path);
   return imageFields;
 }
 
-// `file` is { path, fileName }, and is the only entry of stagingDirectory.
+// `file` is { path, fileName, sizeBytes }, and is the only entry of stagingDirectory.
 export async function storeUpload(
   { database, mediaStore },
   user,
@@ -49,7 +48,7 @@ export async function storeUpload(
     uploadedBy: user.id,
     fileName: normalizeFileName(file.fileName, mimeType),
     mimeType,
-    ...(await writeVariants(file.path, mimeType, stagingDirectory)),
+    ...(await writeVariants(file, mimeType, stagingDirectory)),
   };
   // The row comes first: after a crash, the cleanup job finds a row without
   // files, but would never find files without a row.

@@ -29,7 +29,7 @@ function convertMultipartError(error) {
   );
 }
 
-// Streams the multipart field `file` into outputDirectory. Returns { path, fileName }.
+// Streams the multipart field `file` into outputDirectory. Returns { path, fileName, sizeBytes }.
 export async function receiveFile(request, response, outputDirectory) {
   const parseMultipart = multer({
     dest: outputDirectory,
@@ -44,6 +44,6 @@ export async function receiveFile(request, response, outputDirectory) {
   if (!request.file) {
     throw buildInputError({ file: { code: 'required' } });
   }
-  const { path, originalname } = request.file;
-  return { path, fileName: decodeFileName(originalname) };
+  const { path, originalname, size } = request.file;
+  return { path, fileName: decodeFileName(originalname), sizeBytes: size };
 }
