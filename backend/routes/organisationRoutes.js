@@ -1,1 +1,10 @@
-export function addOrganisationRoutes() {}
+import {
+  getOrganisation,
+  updateOrganisation,
+} from '../controllers/organisationController.js';
+import { requireAdmin } from '../middlewares/authentication.js';
+
+export function addOrganisationRoutes(router) {
+  router.get('/organisation', getOrganisation);
+  router.patch('/organisation', requireAdmin, updateOrganisation);
+}

@@ -12,6 +12,7 @@ import {
   createDirectoryRecord,
   saveDirectoryRecord,
 } from './directoryRecords.js';
+import { queueLanguageChange } from './translationQueue.js';
 
 const tableName = 'providers';
 
@@ -30,6 +31,9 @@ export function updateProvider(context, user, id, changes) {
         ...provider,
         ...changes,
       });
+      if (changes.language && changes.language !== provider.language) {
+        queueLanguageChange(unitOfWork, { providerId: id });
+      }
       if (changes.active === false) {
         await revokeUserAccess(unitOfWork, { providerId: id });
       }
