@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { readdir } from 'node:fs/promises';
+import { join } from 'node:path';
 import sharp from 'sharp';
 import { getBody } from './apiClient.js';
 
@@ -70,4 +72,16 @@ export async function buildDocumentInput(manager, fields) {
 export async function createDocument(manager, fields) {
   const input = await buildDocumentInput(manager, fields);
   return getBody(manager.client.post('/documents', input));
+}
+
+// Returns the path of every file in the media directory, staged files included.
+export async function listStoredFiles({ config }) {
+  const entries = await readdir(config.mediaDirectory, {
+    recursive: true,
+    withFileTypes: true,
+  });
+  return entries
+    .filter(entry => entry.isFile())
+    .map(({ parentPath, name }) => join(parentPath, name))
+    .sort();
 }
