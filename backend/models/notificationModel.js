@@ -30,6 +30,12 @@ export function findEventThread(database, event) {
     );
 }
 
+export function findEventMessage(database, { messageId }) {
+  return messageId
+    ? database('messages').where({ id: messageId }).first('authorRole')
+    : null;
+}
+
 export function findEventTicket(database, { ticketId }) {
   return database('tickets')
     .join('organisations', 'organisations.id', 'tickets.orgId')

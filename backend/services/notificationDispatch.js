@@ -1,5 +1,8 @@
 import { insertPendingMessageEmails } from '../models/messageEmailModel.js';
-import { findEventThread } from '../models/notificationModel.js';
+import {
+  findEventMessage,
+  findEventThread,
+} from '../models/notificationModel.js';
 import { listThreadReaders } from '../models/threadReaderModel.js';
 import { queueNotificationJob } from './notificationQueue.js';
 import { selectRecipients } from './notificationRecipients.js';
@@ -26,7 +29,8 @@ function queueUserDeliveries({ config, pushSender }, unitOfWork, payload) {
 export async function dispatchNotification(context, event) {
   const thread = await findEventThread(context.database, event);
   const readers = await listThreadReaders(context.database, thread);
-  const recipients = selectRecipients(event, thread, readers);
+  const message = await findEventMessage(context.database, event);
+  const recipients = selectRecipients(event, { thread, message, readers });
   const userIds = recipients.map(({ userId }) => userId).filter(Boolean);
 
   await runUnitOfWork(context, async unitOfWork => {

@@ -12,7 +12,7 @@ export function queueNotificationJob(unitOfWork, name, payload, delaySeconds) {
 
 // An event is { type, ticketId, actorId? } and, by type:
 //   ticket_created: nothing more
-//   message: threadId, messageId, actorRole
+//   message: threadId, messageId
 //   status: status
 //   assigned: assigneeId
 //   work_order: workOrderId, status ('pending' for a new order)

@@ -8,7 +8,7 @@ function selectOtherParty(readers) {
 
 // Returns a subset of `readers`, the result of listThreadReaders for the event's
 // thread, so nobody is notified of a thread that they cannot see.
-export function selectRecipients(event, thread, readers) {
+export function selectRecipients(event, { thread, message, readers }) {
   const managers = readers.filter(({ role }) => role === 'manager');
   const assignee = managers.find(({ userId }) => userId === thread.assigneeId);
   const managersSide = assignee ? [assignee] : managers;
@@ -16,7 +16,7 @@ export function selectRecipients(event, thread, readers) {
   const otherParty = selectOtherParty(readers);
 
   const isSentToOtherParty =
-    event.actorRole === 'manager' && thread.kind !== 'internal';
+    message?.authorRole === 'manager' && thread.kind !== 'internal';
   const isActorReporter = event.actorId === thread.residentId;
   const isCreatedOrCancelled = ['pending', 'cancelled'].includes(event.status);
 
