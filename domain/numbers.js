@@ -12,21 +12,29 @@ export function convertToAsciiDigits(text) {
   });
 }
 
-// "09:00", "9.00" and "9" all give ["9"]; "1.250,50" gives ["1250", "50"].
+// "09:00", "9.00" and "9" all give ["9"].
 function extractSortedNumbers(text) {
-  const digitGroups = convertToAsciiDigits(text)
-    .replace(THOUSANDS_SEPARATOR_PATTERN, '$1')
-    .match(/\d+/g);
-  return (digitGroups ?? [])
+  return (text.match(/\d+/g) ?? [])
     .filter(digitGroup => digitGroup !== '00')
     .map(digitGroup => digitGroup.replace(/^0+(?=\d)/, ''))
     .sort();
 }
 
-// Order, separators and script are not differences.
+function haveEqualNumbers(texts) {
+  const [first, second] = texts.map(text => extractSortedNumbers(text).join());
+  return first === second;
+}
+
+function removeThousandsSeparators(text) {
+  return text.replace(THOUSANDS_SEPARATOR_PATTERN, '$1');
+}
+
+// Order, separators and script are not differences. "171 392" can be one number
+// or two, so the texts differ only if they do under both readings.
 export function hasDifferentNumbers(originalText, translatedText) {
+  const texts = [originalText, translatedText].map(convertToAsciiDigits);
   return (
-    extractSortedNumbers(originalText).join() !==
-    extractSortedNumbers(translatedText).join()
+    !haveEqualNumbers(texts) &&
+    !haveEqualNumbers(texts.map(removeThousandsSeparators))
   );
 }

@@ -48,6 +48,10 @@ export async function updateTranslation(database, id, fields) {
   await database('translations').where({ id }).update(fields);
 }
 
+export async function deleteTranslation(database, id) {
+  await database('translations').where({ id }).delete();
+}
+
 export async function deleteTranslations(database, sourceType, sourceId) {
   await database('translations').where({ sourceType, sourceId }).delete();
 }

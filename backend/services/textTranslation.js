@@ -1,26 +1,37 @@
+import { needsTranslation } from '@domelda/domain';
 import { refreshTicketSearchText } from '../models/ticketSearchModel.js';
 import {
+  deleteTranslation,
   lockTicketOfTranslation,
   updateTranslation,
 } from '../models/translationModel.js';
 import { findUnfinishedTranslation } from '../models/translationSourceModel.js';
 import { buildTranslationEvents } from './translationEvents.js';
+import {
+  TRANSLATION_PRIORITIES,
+  queueTranslationJobs,
+} from './translationQueue.js';
 import { runUnitOfWork } from './unitOfWork.js';
 
-// `result` is { status, text? }. Replacing a text deletes its translations, so a
-// result for the old text finds no row and is dropped.
+// `result` is { status, text? }. It is dropped if the source was replaced
+// during the engine call, which usually deletes the row as well.
 function storeResult(context, translation, result) {
-  return runUnitOfWork(context, async ({ database, events }) => {
+  const { id, sourceType, text, lang } = translation;
+  return runUnitOfWork(context, async unitOfWork => {
+    const { database, events } = unitOfWork;
     const ticket = await lockTicketOfTranslation(database, translation);
-    const storedTranslation = await findUnfinishedTranslation(
-      database,
-      translation.id,
-    );
-    if (!storedTranslation || storedTranslation.status === result.status) {
+    const storedRow = await findUnfinishedTranslation(database, id);
+    if (!storedRow || storedRow.status === result.status) {
       return;
     }
-    await updateTranslation(database, translation.id, result);
-    if (translation.sourceType === 'title' && result.status === 'done') {
+    // The row was inserted concurrently with the replacement, and survived it.
+    if (storedRow.text !== text || storedRow.lang !== lang) {
+      queueTranslationJobs(unitOfWork, [id], TRANSLATION_PRIORITIES.newText);
+      return;
+    }
+
+    await updateTranslation(database, id, result);
+    if (sourceType === 'title' && result.status === 'done') {
       await refreshTicketSearchText(database, { 'tickets.id': ticket.id });
     }
     events.push(
@@ -39,6 +50,11 @@ export async function attemptTranslation(
   const { database, translator, logger } = context;
   const translation = await findUnfinishedTranslation(database, translationId);
   if (!translation) {
+    return;
+  }
+  // A row that survived the replacement of its source can be obsolete.
+  if (!needsTranslation(translation, translation.language)) {
+    await deleteTranslation(database, translationId);
     return;
   }
 
