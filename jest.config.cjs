@@ -20,7 +20,8 @@ function buildProject(platform) {
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.js'],
     transform: {
-      '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+      '/test/helpers/[^/]+\\.js$':
+        '<rootDir>/test/app/support/helperTransformer.cjs',
     },
     transformIgnorePatterns: [
       `node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,

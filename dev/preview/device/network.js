@@ -1,0 +1,12 @@
+function addStatusListener(listener) {
+  const reportStatus = () => listener(navigator.onLine);
+  window.addEventListener('online', reportStatus);
+  window.addEventListener('offline', reportStatus);
+  reportStatus();
+  return () => {
+    window.removeEventListener('online', reportStatus);
+    window.removeEventListener('offline', reportStatus);
+  };
+}
+
+export const network = { addStatusListener };
