@@ -18,9 +18,9 @@ const RESET_FAILED_TRANSLATIONS_SQL = `
   returning id`;
 
 // The key of a translation's job is the translation's id.
-const ACTIVE_JOB_SQL = `
-  select from graphile_worker.jobs
-  where key = translations.id::text and (attempts < max_attempts or locked_at is not null)`;
+const ACTIVE_JOB_KEYS_SQL = `
+  select key from graphile_worker.jobs
+  where key is not null and (attempts < max_attempts or locked_at is not null)`;
 
 async function queryTranslationIds(database, sql, rows) {
   if (rows.length === 0) {
@@ -66,7 +66,7 @@ export async function listRepairableTranslationIds(database) {
         .where('translations.status', 'pending')
         .orWhereIn('tickets.status', OPEN_TICKET_STATUSES),
     )
-    .whereRaw(`not exists (${ACTIVE_JOB_SQL})`)
+    .whereRaw(`translations.id::text not in (${ACTIVE_JOB_KEYS_SQL})`)
     .select('translations.id');
   return translations.map(({ id }) => id);
 }
