@@ -1,0 +1,44 @@
+import { findLinks } from '@domelda/domain';
+import { Fragment } from 'react';
+import { StyleSheet } from 'react-native';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { getTextDirection } from '../../utils/textDirection';
+import AppText from '../common/AppText';
+import InlineLink from '../common/InlineLink';
+
+// A right-to-left paragraph would reverse the digit groups of a phone number.
+function formatLinkLabel(link, language) {
+  return getTextDirection(language) === 'rtl'
+    ? `\u2066${link.value}\u2069`
+    : link.value;
+}
+
+// A user's text, with tappable URLs, e-mail addresses and phone numbers.
+const LinkedText = ({ text, language, linkColor, ...textProps }) => {
+  const openUrl = useOpenUrl();
+  const links = findLinks(text);
+
+  return (
+    <AppText language={language} {...textProps}>
+      {links.map((link, index) => (
+        <Fragment key={link.start}>
+          {text.slice(links[index - 1]?.end ?? 0, link.start)}
+          <InlineLink
+            color={linkColor}
+            style={styles.link}
+            onPress={() => openUrl(link.href)}
+          >
+            {formatLinkLabel(link, language)}
+          </InlineLink>
+        </Fragment>
+      ))}
+      {text.slice(links.at(-1)?.end ?? 0)}
+    </AppText>
+  );
+};
+
+export default LinkedText;
+
+const styles = StyleSheet.create({
+  link: { textDecorationLine: 'underline' },
+});
