@@ -21,12 +21,13 @@ function readNamespaces(language) {
 }
 
 const i18n = createInstance();
-await i18n.init({
+i18n.init({
   resources: Object.fromEntries(
     INTERFACE_LANGUAGES.map(language => [language, readNamespaces(language)]),
   ),
   lng: DEFAULT_LANGUAGE,
   fallbackLng: DEFAULT_LANGUAGE,
+  initAsync: false,
   interpolation: { escapeValue: false },
 });
 
