@@ -1,0 +1,116 @@
+import { MAX_PHOTO_COUNT } from '@domelda/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { COLORS } from '../../constants/theme';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useDevice } from '../../hooks/useDevice';
+import { useDraft } from '../../hooks/useDrafts';
+import BottomSheet from '../common/BottomSheet';
+import ListRow from '../common/ListRow';
+import NoteBox from '../common/NoteBox';
+import CameraModal from './CameraModal';
+import PhotoSourceHint from './PhotoSourceHint';
+import { useAddPhotos } from './useAddPhotos';
+
+// Adds photos to a draft. It stays open under a system picker, also one of
+// extraActions ({ label, icon, onPress }): iOS cannot present a picker while a
+// Modal is closing.
+const PhotoSourceSheet = ({ draftKey, extraActions = [], onClose }) => {
+  const { t } = useTranslation('photos');
+  const { permissions, photos } = useDevice();
+  const photoCount = useDraft(draftKey, draft => draft.photos.length);
+  const addPhotos = useAddPhotos(draftKey);
+  const [runAction, isRunning] = useAsyncAction(action => action());
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const [hintReason, setHintReason] = useState(null);
+  const isAtLimit = photoCount >= MAX_PHOTO_COUNT;
+
+  const addPhotosAndClose = async uris => {
+    await addPhotos(uris);
+    onClose();
+  };
+
+  const openCamera = async () => {
+    const status = await permissions.requestPermission('camera');
+    if (status === 'granted') {
+      setIsCameraOpen(true);
+    } else {
+      setHintReason(
+        status === 'unavailable' ? 'cameraUnavailable' : 'cameraDenied',
+      );
+    }
+  };
+
+  const openLibrary = async () => {
+    try {
+      const localFiles = await photos.pickPhotos(MAX_PHOTO_COUNT - photoCount);
+      await addPhotosAndClose(localFiles.map(({ uri }) => uri));
+    } catch (error) {
+      if (error.code !== 'permission_denied') {
+        throw error;
+      }
+      setHintReason('libraryDenied');
+    }
+  };
+
+  const handleCameraUnavailable = () => {
+    setIsCameraOpen(false);
+    setHintReason('cameraUnavailable');
+  };
+
+  if (isCameraOpen) {
+    return (
+      <CameraModal
+        onUsePhoto={uri => addPhotosAndClose([uri])}
+        onUnavailable={handleCameraUnavailable}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <BottomSheet
+      title={extraActions.length > 0 ? t('addAttachment') : t('add')}
+      onClose={onClose}
+    >
+      {isAtLimit && (
+        <NoteBox text={t('errors.tooMany', { max: MAX_PHOTO_COUNT })} />
+      )}
+      {hintReason && <PhotoSourceHint reason={hintReason} />}
+      <View>
+        <ListRow
+          title={t('sources.camera')}
+          icon="camera-outline"
+          trailing={null}
+          disabled={isAtLimit || isRunning}
+          onPress={() => runAction(openCamera)}
+        />
+        <ListRow
+          title={t('sources.library')}
+          icon="image-multiple-outline"
+          trailing={null}
+          disabled={isAtLimit || isRunning}
+          onPress={() => runAction(openLibrary)}
+        />
+        {extraActions.map(({ label, icon, onPress }) => (
+          <ListRow
+            key={label}
+            title={label}
+            icon={icon}
+            trailing={null}
+            disabled={isRunning}
+            onPress={() => runAction(() => onPress().then(onClose))}
+          />
+        ))}
+      </View>
+      {isRunning && (
+        <ActivityIndicator
+          aria-label={t('common:states.loading')}
+          color={COLORS.primary}
+        />
+      )}
+    </BottomSheet>
+  );
+};
+
+export default PhotoSourceSheet;
