@@ -17,6 +17,16 @@ export async function authenticateSocket({ database, logger }, socket, next) {
   next(socket.data.user ? undefined : new Error('unauthenticated'));
 }
 
+// A session that ends between the handshake and the join of its room misses
+// its disconnect, so it is checked once more after the join.
+async function disconnectIfSessionEnded({ database }, socket) {
+  const { token } = socket.handshake.auth;
+  const user = await resumeSession(database, token).catch(() => null);
+  if (!user) {
+    socket.disconnect(true);
+  }
+}
+
 async function canJoinTicket({ database, logger }, user, ticketId) {
   try {
     return await hasVisibleThread(database, user, { ticketId });
@@ -34,6 +44,7 @@ export function handleConnection(context, socket) {
   const { user } = socket.data;
   const party = getUserParty(user);
   socket.join([party, getSessionRoom(user.sessionId)]);
+  disconnectIfSessionEnded(context, socket);
 
   socket.on(SOCKET_EVENTS.ticketJoin, async (payload, sendAcknowledgement) => {
     const ticketId = parseTicketId(payload);
