@@ -60,7 +60,7 @@ async function queryServer(databaseUrl, sql, values) {
   }
 }
 
-export async function hasDatabase(databaseUrl) {
+async function hasDatabase(databaseUrl) {
   const { rowCount } = await queryServer(
     databaseUrl,
     'select from pg_database where datname = $1',

@@ -37,6 +37,7 @@ function renderPage(apiUrl) {
     html, body, #root { height: 100%; margin: 0; overflow: hidden; }
     #root { display: flex; }
     input, textarea { outline: none; }
+    textarea { field-sizing: content; }
   </style>
   <div id="root" data-api-url="${apiUrl}"></div>
   <script src="${PREVIEW_BUNDLE_PATH}?platform=web"></script>
