@@ -93,7 +93,7 @@ const Composer = ({ thread, answeredSequenceNumber, onSent }) => {
       {isAttaching && (
         <PhotoSourceSheet
           draftKey={thread.id}
-          extraActions={[{ ...pdfAction, closesAfterPress: true }]}
+          extraActions={[pdfAction]}
           onClose={() => setIsAttaching(false)}
         />
       )}
