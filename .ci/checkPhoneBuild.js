@@ -1,6 +1,6 @@
 // Runs the steps of a release build that need neither Apple's nor Google's SDK.
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, relative } from 'node:path';
@@ -12,11 +12,21 @@ const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${process.platform ==
 const BYTES_PER_MB = 1_000_000;
 
 function runCommand(executablePath, commandArguments) {
-  return execFileSync(executablePath, commandArguments, {
-    cwd: PROJECT_DIRECTORY,
-    env: { ...process.env, API_URL: 'https://domelda.example.org' },
-    encoding: 'utf8',
-  });
+  const { status, stdout, stderr } = spawnSync(
+    executablePath,
+    commandArguments,
+    {
+      cwd: PROJECT_DIRECTORY,
+      env: { ...process.env, API_URL: 'https://domelda.example.org' },
+      encoding: 'utf8',
+    },
+  );
+  if (status !== 0) {
+    throw new Error(
+      `${executablePath} exited with status ${status}\n${stderr || stdout}`,
+    );
+  }
+  return stdout;
 }
 
 function assertNoDevelopmentModules(sourceMapPath) {
@@ -49,6 +59,7 @@ function checkBundle(platform, outputDirectory) {
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${outputDirectory}`,
   ]);
   assertNoDevelopmentModules(sourceMapPath);
   runCommand(HERMESC_PATH, [

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
+import { serializePdf } from '../../dev/sampleData/serializePdf.js';
 import { getBody } from './apiClient.js';
 
 const PDF_OBJECTS = [
@@ -23,15 +24,7 @@ export function generateJpeg(width, height) {
 
 // Returns a PDF with one empty A4 page.
 export function generatePdf() {
-  const entryCount = PDF_OBJECTS.length + 1;
-  let body = '%PDF-1.4\n';
-  let offsetTable = `xref\n0 ${entryCount}\n0000000000 65535 f \n`;
-  for (const [index, object] of PDF_OBJECTS.entries()) {
-    offsetTable += `${String(body.length).padStart(10, '0')} 00000 n \n`;
-    body += `${index + 1} 0 obj\n${object}\nendobj\n`;
-  }
-  const trailer = `trailer\n<< /Size ${entryCount} /Root 1 0 R >>\nstartxref\n${body.length}\n%%EOF\n`;
-  return Buffer.from(body + offsetTable + trailer);
+  return serializePdf(PDF_OBJECTS);
 }
 
 // Returns the supertest request.

@@ -4,19 +4,30 @@ export function restoreRequests() {
   global.fetch = realFetch;
 }
 
-// Fails each request of the app whose "METHOD /path" matches requestPattern, until the test ends.
-// Without a status it fails as a network error.
-export function failRequests(requestPattern, status) {
+export function createNetworkError() {
+  return new TypeError('Network request failed');
+}
+
+// Hands each request of the app whose "METHOD /path" matches requestPattern to
+// `handleRequest(forwardRequest, requestLine)`, until the test ends.
+export function interceptRequests(requestPattern, handleRequest) {
   global.fetch = async (url, options = {}) => {
     const requestLine = `${options.method ?? 'GET'} ${new URL(url).pathname}`;
-    if (!requestPattern.test(requestLine)) {
-      return realFetch(url, options);
-    }
+    const forwardRequest = () => realFetch(url, options);
+    return requestPattern.test(requestLine)
+      ? handleRequest(forwardRequest, requestLine)
+      : forwardRequest();
+  };
+}
+
+// Without a status, the matching requests fail with a network error.
+export function failRequests(requestPattern, status) {
+  interceptRequests(requestPattern, () => {
     if (!status) {
-      throw new TypeError('Network request failed');
+      throw createNetworkError();
     }
     return new Response('', { status });
-  };
+  });
 }
 
 afterEach(restoreRequests);
