@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import {
   Animated,
-  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -9,35 +8,27 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, CONTENT_COLUMN, RADII, SPACING } from '../../constants/theme';
+import { useIsModalPresented } from '../../hooks/useIsModalPresented';
 import ToastHost from './ToastHost';
 
-// iOS refuses to present a Modal while a sibling is being dismissed. The Modal
-// has no native animation and appears after this delay, so that one sheet can
-// replace another in a single render.
-const PRESENTATION_DELAY_MS = 50;
 const SLIDE_DURATION_MS = 160;
 const SLIDE_DISTANCE = 80;
 
 const SheetModal = ({ label, isFullHeight, onRequestClose, children }) => {
   const insets = useSafeAreaInsets();
-  const [isPresented, setIsPresented] = useState(false);
+  const isPresented = useIsModalPresented();
   const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
 
   useEffect(() => {
-    Keyboard.dismiss();
-    const timeoutId = setTimeout(() => {
-      setIsPresented(true);
+    if (isPresented) {
       Animated.timing(translateY, {
         toValue: 0,
         duration: SLIDE_DURATION_MS,
         useNativeDriver: false,
       }).start();
-    }, PRESENTATION_DELAY_MS);
-    return () => {
-      clearTimeout(timeoutId);
-      translateY.stopAnimation();
-    };
-  }, [translateY]);
+    }
+    return () => translateY.stopAnimation();
+  }, [isPresented, translateY]);
 
   return (
     <Modal
