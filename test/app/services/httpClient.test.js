@@ -5,9 +5,8 @@ import {
 } from '../../../src/services/httpClient';
 import { createResidentFixture } from '../../helpers/directoryFixtures';
 import { createTicketFixture } from '../../helpers/ticketFixtures';
-import { failRequests } from '../support/failRequests';
+import { failRequests, interceptRequests } from '../support/failRequests';
 import { server } from '../support/server';
-import { interceptRequests } from './support/interceptRequests';
 
 function createClient(token) {
   return createHttpClient({ apiUrl: server.url, token });

@@ -8,12 +8,13 @@ import {
   updateTicket,
 } from '../../helpers/ticketFixtures';
 import { waitUntil } from '../../helpers/waitUntil';
-import { failRequests, restoreRequests } from '../support/failRequests';
-import { server } from '../support/server';
 import {
-  dropNextResponse,
+  failRequests,
   interceptRequests,
-} from './support/interceptRequests';
+  restoreRequests,
+} from '../support/failRequests';
+import { server } from '../support/server';
+import { dropNextResponse } from './support/interceptRequests';
 import {
   enqueueMessage,
   enqueueTicket,

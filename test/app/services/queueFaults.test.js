@@ -7,11 +7,8 @@ import {
   updateTicket,
 } from '../../helpers/ticketFixtures';
 import { waitUntil } from '../../helpers/waitUntil';
+import { createNetworkError, interceptRequests } from '../support/failRequests';
 import { server } from '../support/server';
-import {
-  createNetworkError,
-  interceptRequests,
-} from './support/interceptRequests';
 import {
   enqueueMessage,
   enqueueTicket,

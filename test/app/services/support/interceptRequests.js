@@ -1,22 +1,8 @@
-import { restoreRequests } from '../../support/failRequests';
-
-const realFetch = global.fetch;
-
-export function createNetworkError() {
-  return new TypeError('Network request failed');
-}
-
-// Hands each request whose "METHOD /path" matches requestPattern to
-// `handleRequest(forwardRequest, requestLine)`, until the test ends.
-export function interceptRequests(requestPattern, handleRequest) {
-  global.fetch = async (url, options) => {
-    const requestLine = `${options.method} ${new URL(url).pathname}`;
-    const forwardRequest = () => realFetch(url, options);
-    return requestPattern.test(requestLine)
-      ? handleRequest(forwardRequest, requestLine)
-      : forwardRequest();
-  };
-}
+import {
+  createNetworkError,
+  interceptRequests,
+  restoreRequests,
+} from '../../support/failRequests';
 
 // Returns an array that collects the "METHOD /path" of each matching request.
 export function recordRequests(requestPattern) {
