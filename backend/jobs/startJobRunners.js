@@ -8,6 +8,7 @@ import { accountJobs } from './accountJobs.js';
 import { mediaJobs } from './mediaJobs.js';
 import { notificationJobs } from './notificationJobs.js';
 import { recoveryJobs } from './recoveryJobs.js';
+import { superviseRunner } from './superviseRunner.js';
 import { translationJobs } from './translationJobs.js';
 
 const JOB_TIMEOUT_MS = 55_000;
@@ -68,6 +69,9 @@ function startRunner(context, pgPool, jobGroups) {
     pgPool,
     concurrency: WORKERS_PER_RUNNER,
     noHandleSignals: true,
+    // Without batching, a database error while a job's result is stored is an
+    // unhandled rejection. With it, the error stops the runner.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: createWorkerLogger(context.logger),
     taskList: Object.fromEntries(taskEntries),
     parsedCronItems: parseCronItems(
@@ -79,13 +83,16 @@ function startRunner(context, pgPool, jobGroups) {
 // Returns a function that stops the runners once their current jobs have finished.
 export async function startJobRunners(context) {
   const pool = createPool(context);
-  const runners = await Promise.all(
+  const supervisors = await Promise.all(
     JOB_GROUPS_BY_RUNNER.map(jobGroups =>
-      startRunner(context, pool, jobGroups),
+      superviseRunner(
+        () => startRunner(context, pool, jobGroups),
+        context.logger,
+      ),
     ),
   );
   return async function stopJobRunners() {
-    await Promise.all(runners.map(runner => runner.stop()));
+    await Promise.all(supervisors.map(({ stopRunner }) => stopRunner()));
     await pool.end();
   };
 }
