@@ -1,0 +1,51 @@
+import { COLORS } from '../../constants/theme';
+import { useCurrentUser } from '../../hooks/useSession';
+import { formatAge } from '../../utils/dates';
+import {
+  formatLocation,
+  formatTicketNumber,
+  joinParts,
+} from '../../utils/formatters';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import CountBadge from '../common/CountBadge';
+import IconRow from '../common/IconRow';
+import Row from '../common/Row';
+import TicketStatusChip from '../common/TicketStatusChip';
+import { getAssigneeText } from '../requests/assigneeText';
+import LongRunnerChip from './LongRunnerChip';
+import { formatAssignee } from './ticketLabels';
+
+const TicketCard = ({ ticket, onPress }) => {
+  const { role, units } = useCurrentUser();
+  const isManager = role === 'manager';
+
+  return (
+    <Card testID="ticket-card" onPress={onPress}>
+      <Row isSpread>
+        <Row>
+          <TicketStatusChip status={ticket.status} />
+          {ticket.longRunner && <LongRunnerChip />}
+        </Row>
+        <AppText variant="caption" color={COLORS.textSecondary}>
+          {joinParts(
+            formatTicketNumber(ticket.number),
+            formatAge(ticket.createdAt),
+          )}
+        </AppText>
+      </Row>
+      <AppText variant="title">{ticket.title}</AppText>
+      {(isManager || units.length > 1) && (
+        <IconRow icon="home-outline">{formatLocation(ticket)}</IconRow>
+      )}
+      <IconRow
+        icon="account-outline"
+        trailing={<CountBadge count={ticket.unreadCount} />}
+      >
+        {isManager ? formatAssignee(ticket) : getAssigneeText(ticket)}
+      </IconRow>
+    </Card>
+  );
+};
+
+export default TicketCard;

@@ -1,0 +1,22 @@
+import { TICKET_CATEGORIES } from '@domelda/domain';
+import i18n from '../../locales/i18n';
+import { formatUserName } from '../../utils/formatters';
+
+export const TICKET_STATUS_ICONS = {
+  new: 'tray-arrow-down',
+  in_progress: 'progress-wrench',
+  waiting_provider: 'account-hard-hat-outline',
+  resolved: 'check',
+  closed: 'lock-outline',
+};
+
+export function formatAssignee({ assigneeId, assigneeName }) {
+  return assigneeId ? formatUserName(assigneeName) : i18n.t('unassigned');
+}
+
+export function listCategoryOptions() {
+  return TICKET_CATEGORIES.map(category => ({
+    value: category,
+    label: i18n.t(`category.${category}`),
+  }));
+}
