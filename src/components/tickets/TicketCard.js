@@ -17,8 +17,11 @@ import LongRunnerChip from './LongRunnerChip';
 import { formatAssignee } from './ticketLabels';
 
 const TicketCard = ({ ticket, onPress }) => {
-  const { role, units } = useCurrentUser();
+  const { role, units, organisation } = useCurrentUser();
   const isManager = role === 'manager';
+  const assigneeText = isManager
+    ? formatAssignee(ticket)
+    : getAssigneeText(ticket);
 
   return (
     <Card testID="ticket-card" onPress={onPress}>
@@ -42,7 +45,7 @@ const TicketCard = ({ ticket, onPress }) => {
         icon="account-outline"
         trailing={<CountBadge count={ticket.unreadCount} />}
       >
-        {isManager ? formatAssignee(ticket) : getAssigneeText(ticket)}
+        {assigneeText ?? organisation.name}
       </IconRow>
     </Card>
   );
