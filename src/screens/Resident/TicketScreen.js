@@ -1,9 +1,104 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import AppText from '../../components/common/AppText';
+import BottomSheet from '../../components/common/BottomSheet';
+import QueryFallback from '../../components/common/QueryFallback';
 import Screen from '../../components/common/Screen';
+import TicketStatusChip from '../../components/common/TicketStatusChip';
+import { getAssigneeText } from '../../components/requests/assigneeText';
+import RequestSummary from '../../components/requests/RequestSummary';
+import StatusActionSheet from '../../components/requests/StatusActionSheet';
+import ThreadLayout from '../../components/threads/ThreadLayout';
+import ThreadView from '../../components/threads/ThreadView';
+import QueuedTicketView from '../../components/tickets/QueuedTicketView';
+import TicketHistory from '../../components/tickets/TicketHistory';
+import { useQueuedTicket } from '../../hooks/useOfflineQueue';
+import { useTicket, useTicketRoom } from '../../hooks/useTickets';
 
-const TicketScreen = () => {
-  const { t } = useTranslation();
-  return <Screen title={t('tabs.tickets')} />;
+const TicketScreen = ({ route }) => {
+  const { ticketId } = route.params;
+  const { t } = useTranslation('requests');
+  const queuedEntry = useQueuedTicket(ticketId);
+  const ticketQuery = useTicket(ticketId);
+  const [statusAction, setStatusAction] = useState(null);
+  const [isHistoryOpen, setIsHistoryOpen] = useState(false);
+  const ticket = ticketQuery.data;
+  useTicketRoom(ticketId);
+
+  if (queuedEntry) {
+    return (
+      <Screen
+        title={t('newRequest')}
+        subtitle={t(`common:category.${queuedEntry.body.category}`)}
+      >
+        <QueuedTicketView entry={queuedEntry} />
+      </Screen>
+    );
+  }
+  if (!ticket) {
+    return (
+      <Screen title={t('ticket.title')}>
+        <QueryFallback query={ticketQuery} />
+      </Screen>
+    );
+  }
+
+  const historyAction = {
+    icon: 'history',
+    label: t('ticket.history'),
+    onPress: () => setIsHistoryOpen(true),
+  };
+  const collapsedSummary = (
+    <>
+      <TicketStatusChip status={ticket.status} />
+      <AppText variant="small" numberOfLines={1} style={styles.assignee}>
+        {getAssigneeText(ticket)}
+      </AppText>
+    </>
+  );
+
+  return (
+    <Screen
+      title={ticket.title}
+      subtitle={t(`common:ticketStatus.${ticket.status}`)}
+      actions={[historyAction]}
+      hasBottomInset={false}
+    >
+      <ThreadLayout
+        threadId={ticket.threadId}
+        summary={
+          <RequestSummary ticket={ticket} onStatusAction={setStatusAction} />
+        }
+        collapsedSummary={collapsedSummary}
+      >
+        <ThreadView
+          threadId={ticket.threadId}
+          onRefresh={ticketQuery.refetch}
+        />
+      </ThreadLayout>
+      {statusAction && (
+        <StatusActionSheet
+          ticketId={ticketId}
+          action={statusAction}
+          onClose={() => setStatusAction(null)}
+        />
+      )}
+      {isHistoryOpen && (
+        <BottomSheet
+          isFullHeight
+          title={t('ticket.history')}
+          onClose={() => setIsHistoryOpen(false)}
+        >
+          <TicketHistory ticketId={ticketId} />
+        </BottomSheet>
+      )}
+    </Screen>
+  );
 };
 
 export default TicketScreen;
+
+const styles = StyleSheet.create({
+  assignee: { flex: 1 },
+});
