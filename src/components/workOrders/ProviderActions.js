@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { COLORS, SPACING } from '../../constants/theme';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useUpdateWorkOrder } from '../../hooks/useWorkOrders';
+import AppText from '../common/AppText';
+import Button from '../common/Button';
+import Row from '../common/Row';
+
+const STATUS_BUTTONS = [
+  { status: 'declined', variant: 'secondary' },
+  { status: 'accepted', variant: 'primary' },
+  { status: 'done', variant: 'primary' },
+];
+
+// The buttons share one offline hint, so they do not use requiresNetwork.
+const ProviderActions = ({ workOrder, onSelectFinalStatus }) => {
+  const { t } = useTranslation('workOrders');
+  const isOnline = useIsOnline();
+  const { mutateAsync: updateWorkOrder } = useUpdateWorkOrder();
+  const buttons = STATUS_BUTTONS.filter(({ status }) =>
+    workOrder.allowedStatuses.includes(status),
+  );
+
+  const handleSelectStatus = status =>
+    status === 'accepted'
+      ? updateWorkOrder({ id: workOrder.id, status })
+      : onSelectFinalStatus(status);
+
+  if (buttons.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <Row style={styles.row}>
+        {buttons.map(({ status, variant }) => (
+          <Button
+            key={status}
+            isCompact
+            variant={variant}
+            label={t(`actions.${status}`)}
+            disabled={!isOnline}
+            style={styles.button}
+            onPress={() => handleSelectStatus(status)}
+          />
+        ))}
+      </Row>
+      {!isOnline && (
+        <AppText
+          variant="caption"
+          color={COLORS.textSecondary}
+          style={styles.hint}
+        >
+          {t('common:offline.actionDisabled')}
+        </AppText>
+      )}
+    </>
+  );
+};
+
+export default ProviderActions;
+
+const styles = StyleSheet.create({
+  row: { marginTop: SPACING.xs },
+  button: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+  hint: { textAlign: 'center' },
+});

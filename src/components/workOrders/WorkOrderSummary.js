@@ -1,0 +1,43 @@
+import { useThread } from '../../hooks/useThreads';
+import { isolateDirection } from '../../utils/formatters';
+import Card from '../common/Card';
+import IconRow from '../common/IconRow';
+import PhotoGrid from '../photos/PhotoGrid';
+import TranslatedText from '../threads/TranslatedText';
+import DueDateRow from './DueDateRow';
+import ProviderActions from './ProviderActions';
+import WorkOrderChips from './WorkOrderChips';
+import { getTitleSource } from './workOrderTexts';
+
+const WorkOrderSummary = ({ workOrder, onSelectFinalStatus }) => {
+  const { ticket, threadId } = workOrder;
+  // The title is the thread's subject, so the thread has its translation flags.
+  const { translationPending, translationFailed } =
+    useThread(threadId).data ?? {};
+
+  return (
+    <Card>
+      <WorkOrderChips workOrder={workOrder} hasKind={false} />
+      <TranslatedText
+        variant="title"
+        source={{
+          ...getTitleSource(workOrder),
+          translationPending,
+          translationFailed,
+        }}
+        threadId={threadId}
+      />
+      <IconRow selectable icon="map-marker-outline">
+        {isolateDirection(ticket.address)}
+      </IconRow>
+      <DueDateRow dueDate={workOrder.dueDate} />
+      <PhotoGrid photos={ticket.photoKeys.map(key => ({ key }))} />
+      <ProviderActions
+        workOrder={workOrder}
+        onSelectFinalStatus={onSelectFinalStatus}
+      />
+    </Card>
+  );
+};
+
+export default WorkOrderSummary;
