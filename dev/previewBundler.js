@@ -1,5 +1,5 @@
+import { join } from 'node:path';
 import Metro from 'metro';
-import previewConfig from './preview/metro.config.cjs';
 
 function reportBundlingError(event) {
   if (event.type === 'bundling_error') {
@@ -7,6 +7,9 @@ function reportBundlingError(event) {
   }
 }
 
+const previewConfig = await Metro.loadConfig({
+  config: join(import.meta.dirname, 'preview/metro.config.cjs'),
+});
 const config = { ...previewConfig, reporter: { update: reportBundlingError } };
 
 // Resolves with { middleware, end }. The middleware rebuilds changed files on each request.

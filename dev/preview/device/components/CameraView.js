@@ -13,7 +13,7 @@ function drawTestPicture(context) {
   context.fillStyle = 'white';
   context.font = '56px sans-serif';
   context.textAlign = 'center';
-  context.fillText('Preview camera', WIDTH_PX / 2, HEIGHT_PX / 2);
+  context.fillText('Test picture', WIDTH_PX / 2, HEIGHT_PX / 2);
 }
 
 const CameraView = ({ ref, style }) => {
