@@ -5,6 +5,7 @@ import ListRow from './ListRow';
 
 const TRACK_COLORS = { false: COLORS.placeholder, true: COLORS.primary };
 
+// A tap anywhere on the row toggles it. Screen readers focus the Switch itself.
 const SwitchRow = ({
   title,
   value,
@@ -17,17 +18,22 @@ const SwitchRow = ({
 
   return (
     <ListRow
+      role="none"
+      accessible={false}
+      tabIndex={-1}
       title={title}
+      disabled={disabled}
       requiresNetwork={requiresNetwork}
+      onPress={() => onChange(!value)}
       trailing={
         <Switch
           aria-label={title}
           value={value}
           onValueChange={onChange}
           disabled={disabled || isBlockedOffline}
-          hitSlop={12}
           trackColor={TRACK_COLORS}
           thumbColor={COLORS.surface}
+          activeThumbColor={COLORS.surface}
         />
       }
       {...rowProps}
