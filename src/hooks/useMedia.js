@@ -7,8 +7,3 @@ export function useMediaSource(key, size) {
   const { http } = useUserServices();
   return useMemo(() => getMediaSource(http, key, size), [http, key, size]);
 }
-
-// Sign-out deletes this directory, and every storage key with it as a prefix.
-export function useUserDirectory() {
-  return useUserServices().namespace;
-}

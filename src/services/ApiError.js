@@ -4,7 +4,8 @@ const RETRYABLE_STATUSES = [408, 429];
 /**
  * A failed request or local write. `status` is 0 when the server sent no
  * response. `code` is the server's error code, or one of `network_error`,
- * `timeout`, `aborted`, `server_error`, `storage_full` and `file_missing`.
+ * `timeout`, `aborted`, `server_error`, `storage_full`, `file_missing` and
+ * `download_failed`.
  */
 export class ApiError extends Error {
   constructor({ status = 0, code, message, fields, cause }) {

@@ -11,6 +11,10 @@ const EXTENSIONS_BY_MIME_TYPE = {
   'image/webp': 'webp',
 };
 
+export function getFileExtension(mimeType) {
+  return EXTENSIONS_BY_MIME_TYPE[mimeType] ?? 'bin';
+}
+
 /**
  * Keeps picked files in `directory`, because the OS empties the cache directory
  * that pickers write to. `getOwners` returns the drafts and queue entries.
@@ -31,7 +35,7 @@ export function createAttachmentFiles({ files, http, directory, getOwners }) {
   }
 
   function storeAttachment(localFile) {
-    const extension = EXTENSIONS_BY_MIME_TYPE[localFile.type] ?? 'bin';
+    const extension = getFileExtension(localFile.type);
     return files
       .storeFile(localFile, `${directory}/${createUuid()}.${extension}`)
       .catch(throwStorageFullError);

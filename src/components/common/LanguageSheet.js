@@ -9,24 +9,12 @@ import {
   getLanguageName,
   getNativeLanguageName,
 } from '../../utils/languageNames';
+import { matchesSearch } from '../../utils/search';
 import BottomSheet from './BottomSheet';
 import Divider from './Divider';
 import NoSearchResults from './NoSearchResults';
 import OptionRow from './OptionRow';
 import SearchField from './SearchField';
-
-function foldText(text) {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '');
-}
-
-function matchesSearch(language, search) {
-  return [getNativeLanguageName(language), getLanguageName(language)].some(
-    name => foldText(name).includes(foldText(search)),
-  );
-}
 
 // Lists the languages of the screens first, then the rest of `languages`.
 const LanguageSheet = ({
@@ -40,7 +28,12 @@ const LanguageSheet = ({
   const [search, setSearch] = useState('');
   const matchingLanguages = [
     ...new Set([...INTERFACE_LANGUAGES, ...languages]),
-  ].filter(language => matchesSearch(language, search));
+  ].filter(language =>
+    matchesSearch(
+      [getNativeLanguageName(language), getLanguageName(language)],
+      search,
+    ),
+  );
 
   const [handleSelect] = useAsyncAction(language => {
     onClose();

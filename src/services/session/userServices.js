@@ -1,12 +1,15 @@
 import { createDraftStore } from '../../stores/draftStore';
 import { createQueueStore } from '../../stores/queueStore';
+import { createSavedDocumentStore } from '../../stores/savedDocumentStore';
 import { ignoreError } from '../asyncTasks';
 import { createAttachmentFiles } from '../attachmentFiles';
 import { createCachePersistence } from '../cache/cachePersistence';
 import { createMessageCache } from '../cache/messageCache';
 import { addDeviceStatusListener } from '../deviceStatus';
+import { createFileDownloads } from '../fileDownloads';
 import { createHttpClient } from '../httpClient';
 import { createOfflineQueue } from '../queue/offlineQueue';
+import { startSavedDocumentSync } from '../savedDocumentSync';
 import { createSocketClient } from '../socketClient';
 import { createPushTokenSync, watchAccount } from './accountSync';
 import { getCacheStorageKey, getUserNamespace } from './userData';
@@ -41,6 +44,17 @@ export function createUserServices({
   const draftStore = createDraftStore({
     storage,
     namespace: `${namespace}/drafts`,
+  });
+  const savedDocumentStore = createSavedDocumentStore({
+    storage,
+    files,
+    http,
+    namespace: `${namespace}/documents`,
+  });
+  const temporaryDownloads = createFileDownloads({
+    files,
+    http,
+    directory: `${namespace}/downloads`,
   });
   const attachmentFiles = createAttachmentFiles({
     files,
@@ -84,6 +98,8 @@ export function createUserServices({
     messageCache,
     queueStore,
     draftStore,
+    savedDocumentStore,
+    temporaryDownloads,
     attachmentFiles,
     offlineQueue,
     socketClient,
@@ -93,6 +109,8 @@ export function createUserServices({
       await Promise.all([queueStore.loadEntries(), draftStore.loadDrafts()]);
       await Promise.all([
         cachePersistence.restoreCache(),
+        savedDocumentStore.loadDocuments(),
+        temporaryDownloads.deleteFiles().catch(ignoreError),
         attachmentFiles.deleteUnreferencedFiles().catch(ignoreError),
       ]);
     },
@@ -101,6 +119,7 @@ export function createUserServices({
       cachePersistence.startSaving();
       unsubscribeFunctions = [
         watchAccount({ http, queryClient, user, onUserChange }),
+        startSavedDocumentSync({ http, queryClient, savedDocumentStore }),
         addDeviceStatusListener(applyDeviceStatus),
       ];
       applyDeviceStatus();
@@ -112,10 +131,12 @@ export function createUserServices({
       offlineQueue.close();
       socketClient.close();
       http.close();
+      temporaryDownloads.close();
       const lastWrites = [
         cachePersistence.stopSaving(),
         queueStore.close(),
         draftStore.close(),
+        savedDocumentStore.close(),
       ];
       queryClient.clear();
       return Promise.all(lastWrites);
