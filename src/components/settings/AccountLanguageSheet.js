@@ -7,7 +7,7 @@ const AccountLanguageSheet = ({ user, onClose }) => {
 
   return (
     <LanguageSheet
-      languages={languages}
+      languages={languages?.map(({ code }) => code)}
       value={user.language}
       onSelect={language => updateAccount.mutateAsync({ language })}
       onClose={onClose}
