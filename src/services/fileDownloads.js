@@ -56,12 +56,10 @@ export function createFileDownloads({ files, http, directory }) {
       return path;
     },
 
-    // Deletes every file except `retainedFiles` and those being downloaded.
-    async deleteFiles({ retainedFiles = [] } = {}) {
-      const retainedPaths = [
-        ...retainedFiles.map(getPath),
-        ...downloadsByPath.keys(),
-      ];
+    deleteFile: file => files.deleteFile(getPath(file)),
+
+    async clearDirectory({ retainedFiles = [] } = {}) {
+      const retainedPaths = retainedFiles.map(getPath);
       const storedPaths = await files.listFiles(directory);
       await Promise.all(
         storedPaths

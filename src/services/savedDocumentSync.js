@@ -42,9 +42,9 @@ export function startSavedDocumentSync({
       return;
     }
     const visibleIds = await fetchVisibleIds(http);
-    for (const { id } of savedDocuments) {
-      if (!visibleIds.has(id)) {
-        await savedDocumentStore.removeDocument(id);
+    for (const document of savedDocuments) {
+      if (!visibleIds.has(document.id)) {
+        await savedDocumentStore.removeDocument(document);
       }
     }
   }

@@ -22,20 +22,15 @@ export function createSavedDocumentStore({ storage, files, http, namespace }) {
     return Object.values(store.getState().documentsById);
   }
 
-  // A file that cannot be deleted now is deleted at the next start.
-  function deleteUnreferencedFiles() {
-    return downloads
-      .deleteFiles({ retainedFiles: getDocuments() })
-      .catch(ignoreError);
-  }
-
   return {
     ...store,
     getDocuments,
 
     async loadDocuments() {
       store.setState({ documentsById: await records.loadRecordsById() });
-      await deleteUnreferencedFiles();
+      await downloads
+        .clearDirectory({ retainedFiles: getDocuments() })
+        .catch(ignoreError);
     },
 
     // Resolves to the path of the document's file. A saved one needs no network.
@@ -50,12 +45,18 @@ export function createSavedDocumentStore({ storage, files, http, namespace }) {
       return path;
     },
 
-    async removeDocument(documentId) {
-      await records.removeRecord(documentId);
-      const { [documentId]: removedDocument, ...documentsById } =
-        store.getState().documentsById;
+    // A file that cannot be deleted now is deleted at the next start.
+    async removeDocument(document) {
+      await records.removeRecord(document.id);
+      const documentsById = { ...store.getState().documentsById };
+      delete documentsById[document.id];
       store.setState({ documentsById });
-      await deleteUnreferencedFiles();
+      const isFileShared = getDocuments().some(
+        ({ fileKey }) => fileKey === document.fileKey,
+      );
+      if (!isFileShared) {
+        await downloads.deleteFile(document).catch(ignoreError);
+      }
     },
 
     close() {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import IconRow from '../../components/common/IconRow';
 import PagedList from '../../components/common/PagedList';
@@ -15,6 +15,13 @@ const DocumentListScreen = ({ navigation }) => {
   const [search, setSearch] = useState('');
   const [documentToDelete, setDocumentToDelete] = useState(null);
   const query = useAvailableDocuments(search);
+  const { refetch } = query;
+
+  // A tab stays mounted, and no socket event announces a document.
+  useEffect(
+    () => navigation.addListener('focus', () => refetch()),
+    [navigation, refetch],
+  );
 
   const uploadAction = {
     icon: 'plus',
@@ -25,7 +32,7 @@ const DocumentListScreen = ({ navigation }) => {
   const refreshAction = {
     label: t('list.refresh'),
     requiresNetwork: true,
-    onPress: query.refetch,
+    onPress: refetch,
   };
   const emptyState = {
     icon: 'file-document-outline',

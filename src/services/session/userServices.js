@@ -93,7 +93,6 @@ export function createUserServices({
   }
 
   return {
-    namespace,
     http,
     messageCache,
     queueStore,
@@ -110,7 +109,7 @@ export function createUserServices({
       await Promise.all([
         cachePersistence.restoreCache(),
         savedDocumentStore.loadDocuments(),
-        temporaryDownloads.deleteFiles().catch(ignoreError),
+        temporaryDownloads.clearDirectory().catch(ignoreError),
         attachmentFiles.deleteUnreferencedFiles().catch(ignoreError),
       ]);
     },
