@@ -1,22 +1,49 @@
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import Pill from './Pill';
 
 // Spans the screen's width and brings its own margin, so pills scroll to the edge.
-const PillRow = ({ pills, style }) => (
-  <ScrollView
-    horizontal
-    role={pills.some(pill => pill.hasMenu) ? 'toolbar' : 'tablist'}
-    keyboardShouldPersistTaps="handled"
-    showsHorizontalScrollIndicator={false}
-    style={[styles.row, style]}
-    contentContainerStyle={styles.content}
-  >
-    {pills.map(({ key, ...pillProps }) => (
-      <Pill key={key} {...pillProps} />
-    ))}
-  </ScrollView>
-);
+// A row of tabs keeps its active pill in view.
+const PillRow = ({ pills, style }) => {
+  const scrollViewRef = useRef(null);
+  const [rowWidth, setRowWidth] = useState(0);
+  const [centersByKey, setCentersByKey] = useState({});
+  const isToolbar = pills.some(pill => pill.hasMenu);
+  const activeCenter = centersByKey[pills.find(pill => pill.isActive)?.key];
+
+  useEffect(() => {
+    if (!isToolbar && activeCenter && rowWidth) {
+      scrollViewRef.current.scrollTo({
+        x: Math.max(0, activeCenter - rowWidth / 2),
+      });
+    }
+  }, [activeCenter, isToolbar, rowWidth]);
+
+  const storeCenter = (key, { x, width }) =>
+    setCentersByKey(centers => ({ ...centers, [key]: x + width / 2 }));
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      role={isToolbar ? 'toolbar' : 'tablist'}
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={[styles.row, style]}
+      contentContainerStyle={styles.content}
+      onLayout={event => setRowWidth(event.nativeEvent.layout.width)}
+    >
+      {pills.map(({ key, ...pillProps }) => (
+        <Pill
+          key={key}
+          onLayout={event => storeCenter(key, event.nativeEvent.layout)}
+          {...pillProps}
+        />
+      ))}
+    </ScrollView>
+  );
+};
 
 export default PillRow;
 
