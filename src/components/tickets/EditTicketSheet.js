@@ -7,6 +7,15 @@ import FormTextField from '../common/FormTextField';
 import SelectField from '../common/SelectField';
 import { listCategoryOptions } from './ticketLabels';
 
+// A translated title can exceed the length limit, so initialTitle is not validated.
+function buildEditSchema(initialTitle) {
+  return updateTicketSchema.shape({
+    title: updateTicketSchema.fields.title.transform(title =>
+      title === initialTitle ? undefined : title,
+    ),
+  });
+}
+
 const EditTicketSheet = ({ ticket, onSave, onClose }) => {
   const { t } = useTranslation('tickets');
   const [initialValues] = useState({
@@ -14,7 +23,7 @@ const EditTicketSheet = ({ ticket, onSave, onClose }) => {
     category: ticket.category,
   });
   const form = useForm({
-    schema: updateTicketSchema,
+    schema: buildEditSchema(initialValues.title),
     initialValues,
     // Sending an unchanged title would replace the original with its translation.
     onSubmit: async ({ title, category }) => {

@@ -23,6 +23,7 @@ const TicketList = ({ query, queuedEntries, ...listProps }) => {
 
   return (
     <PagedList
+      testID="ticket-list"
       query={query}
       leadingItems={unsentEntries}
       renderItem={renderItem}

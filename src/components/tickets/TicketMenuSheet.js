@@ -14,28 +14,29 @@ const TicketMenuSheet = ({
   const { t } = useTranslation('tickets');
   const currentUser = useCurrentUser();
   const contactActions = useContactActions(ticket);
-  const isEditable = ticket.status !== 'closed';
 
+  const buildSheetAction = (sheetName, icon, label) => ({
+    label,
+    icon,
+    requiresNetwork: true,
+    onPress: () => onOpenSheet(sheetName),
+  });
+
+  const editActions = [
+    buildSheetAction('status', 'swap-horizontal', t('status.title')),
+    ticket.assigneeId !== currentUser.id && {
+      label: t('detail.assignToSelf'),
+      icon: 'account-check-outline',
+      requiresNetwork: true,
+      onPress: () => onAssign(currentUser.id),
+    },
+    buildSheetAction('assignee', 'account-switch-outline', t('detail.assign')),
+    OPEN_TICKET_STATUSES.includes(ticket.status) &&
+      buildSheetAction('forward', 'share-outline', t('detail.forward')),
+    buildSheetAction('edit', 'pencil-outline', t('edit.title')),
+  ];
   const actions = [
-    isEditable &&
-      ticket.assigneeId !== currentUser.id && {
-        label: t('detail.assignToSelf'),
-        icon: 'account-check-outline',
-        requiresNetwork: true,
-        onPress: () => onAssign(currentUser.id),
-      },
-    OPEN_TICKET_STATUSES.includes(ticket.status) && {
-      label: t('detail.forward'),
-      icon: 'share-outline',
-      requiresNetwork: true,
-      onPress: () => onOpenSheet('forward'),
-    },
-    isEditable && {
-      label: t('edit.title'),
-      icon: 'pencil-outline',
-      requiresNetwork: true,
-      onPress: () => onOpenSheet('edit'),
-    },
+    ...(ticket.status === 'closed' ? [] : editActions),
     ...contactActions,
     { label: t('history.title'), icon: 'history', onPress: onShowHistory },
   ];
