@@ -12,14 +12,19 @@ import { uploadSamplePhotos } from './photos.js';
 import { TICKETS } from './tickets/index.js';
 import { getDaysAgo, runBackdated } from './timestamps.js';
 
+function markThreadRead({ client }, threadId, sequenceNumber) {
+  return getBody(client.post(`/threads/${threadId}/read`, { sequenceNumber }));
+}
+
 // Each handler gets the step, with `actor` resolved to a user and `text` in that user's language,
 // and the ticket's state. threadIds and workOrderIds are keyed by party.
 const STEP_HANDLERS = {
   async sendMessage({ actor, party, text, photos, pdf }, { threadIds }) {
-    await sendMessage(actor, threadIds[party], text, {
+    const message = await sendMessage(actor, threadIds[party], text, {
       photoKeys: await uploadSamplePhotos(actor, photos),
       fileKeys: pdf ? [await uploadSamplePdf(actor, pdf)] : [],
     });
+    await markThreadRead(actor, message.threadId, message.sequenceNumber);
   },
 
   async startWork({ actor }, { ticketId }) {
@@ -96,10 +101,10 @@ function runStep(step, state) {
 }
 
 // Leaves unread what needs a reply, and what has arrived since yesterday afternoon.
-async function markOlderThreadsRead({ client }) {
+async function markOlderThreadsRead(user) {
   const cutoffTime = getDaysAgo(1, '15:00');
   const threads = await getItems(
-    client.get('/threads', { filter: 'unread', limit: 100 }),
+    user.client.get('/threads', { filter: 'unread', limit: 100 }),
   );
   for (const {
     id,
@@ -108,11 +113,7 @@ async function markOlderThreadsRead({ client }) {
     lastSequenceNumber,
   } of threads) {
     if (!needsReplySince && new Date(lastActivityAt) < cutoffTime) {
-      await getBody(
-        client.post(`/threads/${id}/read`, {
-          sequenceNumber: lastSequenceNumber,
-        }),
-      );
+      await markThreadRead(user, id, lastSequenceNumber);
     }
   }
 }
