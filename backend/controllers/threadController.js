@@ -4,7 +4,7 @@ import {
   readThreadSchema,
   updateThreadSchema,
 } from '@domelda/domain';
-import { listLastMessages } from '../models/messageModel.js';
+import { mapPage } from '../database/pagination.js';
 import { findThread, findThreadPage } from '../models/threadModel.js';
 import { serializeThread } from '../serializers/threadSerializer.js';
 import {
@@ -15,27 +15,12 @@ import {
 import { HttpError, requireRecord } from '../utils/HttpError.js';
 import { parseInput, parsePathId } from '../utils/parseInput.js';
 
-async function serializeWithLastMessages({ context, user }, threads) {
-  const lastMessages = await listLastMessages(
-    context.database,
-    user,
-    threads.map(({ id }) => id),
-  );
-  const lastMessageByThreadId = new Map(
-    lastMessages.map(message => [message.threadId, message]),
-  );
-  return threads.map(thread =>
-    serializeThread(thread, lastMessageByThreadId.get(thread.id), user),
-  );
-}
-
 async function loadThread(request, threadId) {
   const thread = requireRecord(
     await findThread(request.context.database, request.user, threadId),
     'Thread',
   );
-  const [serializedThread] = await serializeWithLastMessages(request, [thread]);
-  return serializedThread;
+  return serializeThread(thread, request.user);
 }
 
 export async function listThreads(request, response) {
@@ -47,15 +32,8 @@ export async function listThreads(request, response) {
       `filter ${query.filter} requires the role manager`,
     );
   }
-  const { items, nextCursor } = await findThreadPage(
-    context.database,
-    user,
-    query,
-  );
-  response.json({
-    items: await serializeWithLastMessages(request, items),
-    nextCursor,
-  });
+  const page = await findThreadPage(context.database, user, query);
+  response.json(mapPage(page, thread => serializeThread(thread, user)));
 }
 
 export async function getThread(request, response) {

@@ -1,7 +1,8 @@
 import knex from 'knex';
 import pg from 'pg';
+import { enablePreparedStatements } from './preparedStatements.js';
 
-const POOL_SIZE = 10;
+export const POOL_SIZE = 10;
 export const CONNECTION_TIMEOUT_MS = 5000;
 export const QUERY_TIMEOUT_MS = 10_000;
 
@@ -46,7 +47,7 @@ function convertResult(result) {
 // Identifiers are camelCase in the query builder and in results, and snake_case
 // in raw SQL. database.raw() resolves to its rows.
 export function createDatabase(databaseUrl, logger) {
-  return knex({
+  const database = knex({
     client: 'pg',
     connection: {
       connectionString: databaseUrl,
@@ -65,4 +66,6 @@ export function createDatabase(databaseUrl, logger) {
       error: message => logger.error(message),
     },
   });
+  enablePreparedStatements(database);
+  return database;
 }

@@ -60,7 +60,8 @@ export async function fetchPage(
   }
   const rows = await query
     .orderBy(columnNames.map(column => ({ column, order: direction })))
-    .limit(limit + 1);
+    // PostgreSQL reuses no plan whose limit is a parameter.
+    .limit(limit + 1, { skipBinding: true });
   const items = rows.slice(0, limit);
   const nextCursor =
     rows.length > limit ? encodeCursor(items.at(-1), columnNames) : null;

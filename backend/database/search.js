@@ -1,3 +1,5 @@
+import { disablePlanReuse } from './preparedStatements.js';
+
 // Letters that Unicode does not decompose into a base letter and a mark.
 const LETTER_REPLACEMENTS = {
   ß: 'ss',
@@ -38,6 +40,8 @@ export function buildSortKey(name) {
 // Keeps the rows whose column contains every word of `search`.
 export function filterBySearch(query, columnName, search) {
   for (const word of buildSearchText(search).split(' ').filter(Boolean)) {
-    query.where(columnName, 'like', `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+    query
+      .where(columnName, 'like', `%${word.replace(/[\\%_]/g, '\\$&')}%`)
+      .modify(disablePlanReuse);
   }
 }

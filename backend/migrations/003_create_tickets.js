@@ -34,9 +34,12 @@ export async function up(database) {
     create index on tickets (assignee_id, number);
     create index on tickets (unit_id);
     create index on tickets (org_id, last_activity_at, number)
+      include (status, assignee_id, property_id)
       where status in ('new', 'in_progress', 'waiting_provider');
-    create index on tickets using gin (search_text gin_trgm_ops);
-    create index on tickets using gin (photo_keys);
+    -- Every lookup in a GIN index reads its whole pending list, 4,096 KB by default.
+    create index on tickets using gin (search_text gin_trgm_ops)
+      with (gin_pending_list_limit = 128);
+    create index on tickets using gin (photo_keys) with (fastupdate = off);
 
     create table threads (
       id uuid primary key default gen_random_uuid(),
@@ -77,7 +80,7 @@ export async function up(database) {
       created_at timestamptz(3) not null default now(),
       unique (thread_id, sequence_number)
     );
-    create index on messages using gin ((photo_keys || file_keys));
+    create index on messages using gin ((photo_keys || file_keys)) with (fastupdate = off);
 
     create table thread_reads (
       thread_id uuid not null references threads,
@@ -86,9 +89,12 @@ export async function up(database) {
       user_role text not null,
       read_sequence_number integer not null default 0,
       unread_count integer not null,
+      -- Orders a user's unread threads without a scan of the read ones.
+      last_message_at timestamptz(3),
       primary key (thread_id, user_id)
     );
     create index on thread_reads (user_id, ticket_id) where unread_count > 0;
+    create index on thread_reads (user_id, last_message_at, thread_id) where unread_count > 0;
 
     create table work_orders (
       id uuid primary key,

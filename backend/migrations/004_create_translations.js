@@ -6,7 +6,8 @@ export async function up(database) {
       source_id uuid not null,
       source_type text not null check (source_type in ('title', 'description', 'subject', 'message')),
       language text not null,
-      ticket_id uuid not null references tickets,
+      -- Deferred, so that a new ticket's rows are inserted before its number is allocated.
+      ticket_id uuid not null references tickets deferrable initially deferred,
       -- 'failed' is retried by jobs; 'rejected' only on a user's request.
       status text not null default 'pending' check (status in ('pending', 'done', 'failed', 'rejected')),
       text text,

@@ -1,8 +1,5 @@
-import {
-  OPEN_TICKET_STATUSES,
-  OPEN_WORK_ORDER_STATUSES,
-  getLongRunnerCutoff,
-} from '@domelda/domain';
+import { OPEN_WORK_ORDER_STATUSES, getLongRunnerCutoff } from '@domelda/domain';
+import { filterOpenTickets } from './ticketModel.js';
 import {
   filterVisibleThreads,
   filterVisibleTickets,
@@ -11,29 +8,40 @@ import {
 
 const COUNT_SQL = 'count(*)::integer as count';
 
+// The app's badge shows "99+", and a manager's backlog can be most of the table.
+const MAX_UNREAD_THREAD_COUNT = 100;
+
 // Tickets are never deleted and their numbers have no gaps, so the last number is
 // their total. That spares counting the closed ones, which are most of the table.
 const TICKET_COUNTS_SQL = `
+  count(*)::integer as open,
   count(*) filter (where status = 'new')::integer as new,
   count(*) filter (where status = 'in_progress')::integer as in_progress,
   count(*) filter (where status = 'waiting_provider')::integer as waiting_provider,
-  count(*) filter (where status = 'resolved')::integer as resolved,
-  coalesce((select last_number from ticket_counters where org_id = ?), 0) - count(*)::integer as closed,
-  count(*) filter (where status <> 'resolved' and assignee_id is null)::integer as unassigned,
-  count(*) filter (where status <> 'resolved' and last_activity_at < ?)::integer as long_runner`;
+  count(*) filter (where assignee_id is null)::integer as unassigned,
+  count(*) filter (where last_activity_at < ?)::integer as long_runner,
+  (select count(*)::integer from tickets where org_id = ? and status = 'resolved') as resolved,
+  coalesce((select last_number from ticket_counters where org_id = ?), 0) as total`;
 
-export function countTickets(database, user) {
+export async function countTickets(database, user) {
   const longRunnerCutoff = getLongRunnerCutoff(user.longRunnerDays, Date.now());
-  return database('tickets')
+  const { total, open, ...counts } = await database('tickets')
     .modify(filterVisibleTickets, user)
-    .whereIn('status', [...OPEN_TICKET_STATUSES, 'resolved'])
-    .first(database.raw(TICKET_COUNTS_SQL, [user.orgId, longRunnerCutoff]));
+    .modify(filterOpenTickets)
+    .first(
+      database.raw(TICKET_COUNTS_SQL, [
+        longRunnerCutoff,
+        user.orgId,
+        user.orgId,
+      ]),
+    );
+  return { ...counts, closed: total - open - counts.resolved };
 }
 
 export function countOpenTicketsByProperty(database, user) {
   const counts = database('tickets')
     .modify(filterVisibleTickets, user)
-    .whereIn('status', OPEN_TICKET_STATUSES)
+    .modify(filterOpenTickets)
     .groupBy('propertyId')
     .select('propertyId', database.raw(COUNT_SQL));
   return database(counts.as('counts'))
@@ -51,10 +59,16 @@ export async function countThreadsNeedingReply(database, user) {
 }
 
 export async function countUnreadThreads(database, user) {
-  const { count } = await database('threadReads')
+  const unreadThreads = database('threadReads')
     .where({ userId: user.id })
-    .where('unreadCount', '>', 0)
-    .first(database.raw(COUNT_SQL));
+    .whereRaw('unread_count > 0')
+    // The order selects the index; without it, PostgreSQL may scan the table.
+    .orderBy('lastMessageAt')
+    .limit(MAX_UNREAD_THREAD_COUNT, { skipBinding: true })
+    .select('threadId');
+  const { count } = await database(unreadThreads.as('unreadThreads')).first(
+    database.raw(COUNT_SQL),
+  );
   return count;
 }
 

@@ -7,12 +7,24 @@ const NEWEST_FIRST = {
   columns: { 'messages.sequenceNumber': 'integer' },
 };
 
+// The aliases are camelCase because they are also the keys of LAST_MESSAGE_SQL.
 const MESSAGE_COLUMNS_SQL = `
-  messages.*, (select display_name from users where id = messages.author_id) as author_name,
+  messages.id, messages.ticket_id as "ticketId", messages.thread_id as "threadId",
+  messages.sequence_number as "sequenceNumber", messages.author_id as "authorId",
+  messages.author_role as "authorRole", messages.text, messages.lang,
+  messages.photo_keys as "photoKeys", messages.email_failed as "emailFailed",
+  messages.created_at as "createdAt",
+  (select display_name from users where id = messages.author_id) as "authorName",
   ${buildTranslationsSql('message', 'messages.id')} as translations,
   (select json_agg(json_build_object('key', key, 'fileName', file_name, 'sizeBytes', size_bytes)
       order by array_position(messages.file_keys, key))
     from media where key = any(messages.file_keys)) as files`;
+
+// A subquery for the newest message of `threads` as JSON, or null.
+export const LAST_MESSAGE_SQL = `(
+  select to_json(message) from (
+    select ${MESSAGE_COLUMNS_SQL} from messages
+    where thread_id = threads.id and sequence_number = threads.last_sequence_number) as message)`;
 
 function selectMessages(database, user) {
   return database('messages')
@@ -31,12 +43,6 @@ export function findMessagePage(database, user, threadId, page) {
     NEWEST_FIRST,
     page,
   );
-}
-
-export function listLastMessages(database, user, threadIds) {
-  return selectMessages(database, user)
-    .whereRaw('threads.id = any(?)', [threadIds])
-    .whereColumn('messages.sequenceNumber', 'threads.lastSequenceNumber');
 }
 
 export function insertMessage(database, message) {

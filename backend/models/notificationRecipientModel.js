@@ -1,8 +1,9 @@
+import { READING_LANGUAGE_SQL } from './readingLanguageSql.js';
+
 const RECIPIENT_SQL = `
   select users.role, users.display_name, users.email, users.language,
     users.notify_by_email, users.notify_by_push,
-    case users.role when 'manager' then organisations.manager_language else users.language end
-      as reading_language
+    ${READING_LANGUAGE_SQL} as reading_language
   from users
   join organisations on organisations.id = users.org_id
   left join providers on providers.id = users.provider_id

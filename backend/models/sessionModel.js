@@ -1,5 +1,6 @@
 import { MS_PER_DAY } from '@domelda/domain';
 import { generateToken, hashToken } from '../utils/tokens.js';
+import { READING_LANGUAGE_SQL } from './readingLanguageSql.js';
 
 const SESSION_IDLE_TIMEOUT_MS = 90 * MS_PER_DAY;
 // Spares most requests a write.
@@ -7,8 +8,7 @@ const LAST_USED_RESOLUTION_MS = 60 * 60 * 1000;
 
 const SESSION_USER_SQL = `
   select users.id, users.org_id, users.role, users.is_admin, users.provider_id,
-    case users.role when 'manager' then organisations.manager_language else users.language end
-      as reading_language,
+    ${READING_LANGUAGE_SQL} as reading_language,
     organisations.name as organisation_name, organisations.manager_language,
     organisations.long_runner_days, sessions.id as session_id, sessions.last_used_at
   from sessions

@@ -1,4 +1,6 @@
+import { filterByValues } from '../database/filters.js';
 import { fetchPage } from '../database/pagination.js';
+import { LAST_MESSAGE_SQL } from './messageModel.js';
 import { PROVIDER_ACCOUNT_LANGUAGE_SQL } from './threadReaderModel.js';
 import { buildTranslationsSql } from './translationSql.js';
 import { filterVisibleThreads } from './visibility.js';
@@ -6,6 +8,13 @@ import { filterVisibleThreads } from './visibility.js';
 const LATEST_ACTIVITY_FIRST = {
   direction: 'desc',
   columns: { 'threads.lastActivityAt': 'timestamp', 'threads.id': 'uuid' },
+};
+const LATEST_UNREAD_FIRST = {
+  direction: 'desc',
+  columns: {
+    'ownReads.lastMessageAt': 'timestamp',
+    'ownReads.threadId': 'uuid',
+  },
 };
 const LONGEST_WAIT_FIRST = {
   direction: 'asc',
@@ -16,6 +25,7 @@ const LONGEST_WAIT_FIRST = {
 const THREAD_COLUMNS_SQL = `
   threads.*, tickets.number as ticket_number, tickets.status as ticket_status,
   tickets.title, tickets.title_lang, own_reads.read_sequence_number, own_reads.unread_count,
+  own_reads.last_message_at, own_reads.thread_id, ${LAST_MESSAGE_SQL} as last_message,
   coalesce(residents.display_name, providers.company_name) as party_name,
   coalesce(residents.language, providers.language) as party_language,
   ${PROVIDER_ACCOUNT_LANGUAGE_SQL} as provider_account_language,
@@ -63,10 +73,14 @@ export async function findThreadPage(
     );
   }
   if (filter === 'unread') {
-    query.where('ownReads.unreadCount', '>', 0);
+    return fetchPage(
+      query.whereRaw('own_reads.unread_count > 0'),
+      LATEST_UNREAD_FIRST,
+      page,
+    );
   }
   if (filter === 'assignedToCurrentUser') {
-    query.where('tickets.assigneeId', user.id);
+    query.modify(filterByValues, { 'tickets.assigneeId': user.id });
   }
   return fetchPage(
     query.whereNotNull('threads.lastActivityAt'),

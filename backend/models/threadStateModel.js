@@ -55,7 +55,7 @@ export function clearNeedsReply(database, ticketId) {
 
 // A reader without a row has neither read nor written any earlier message.
 export function incrementUnreadCounts(database, message, readers) {
-  const { threadId, ticketId, authorId, sequenceNumber } = message;
+  const { threadId, ticketId, authorId, sequenceNumber, createdAt } = message;
   const rows = readers
     .filter(({ userId }) => userId !== null)
     .map(({ userId, role }) => ({
@@ -64,12 +64,18 @@ export function incrementUnreadCounts(database, message, readers) {
       userId,
       userRole: role,
       unreadCount: userId === authorId ? sequenceNumber - 1 : sequenceNumber,
+      lastMessageAt: createdAt,
     }));
   return database('threadReads')
     .insert(rows)
     .onConflict(['threadId', 'userId'])
-    .merge({ unreadCount: database.raw('thread_reads.unread_count + 1') })
-    .whereNot('threadReads.userId', authorId);
+    .merge({
+      unreadCount: database.raw(
+        'thread_reads.unread_count + (thread_reads.user_id <> ?)::integer',
+        [authorId],
+      ),
+      lastMessageAt: createdAt,
+    });
 }
 
 // Returns whether the marker moved; it only moves forward.

@@ -55,9 +55,14 @@ function selectTicketSummaries(database, user) {
     .modify(filterVisibleTickets, user);
 }
 
+// A prepared statement can use the partial index of open tickets only with literal values.
+export function filterOpenTickets(query) {
+  query.whereRaw(`tickets.status in ('${OPEN_TICKET_STATUSES.join("', '")}')`);
+}
+
 function filterLongRunners(query, user) {
   query
-    .whereIn('tickets.status', OPEN_TICKET_STATUSES)
+    .modify(filterOpenTickets)
     .where(
       'tickets.lastActivityAt',
       '<',

@@ -22,7 +22,7 @@ function serializeRecipient(thread, user) {
   };
 }
 
-export function serializeThread(thread, lastMessage, user) {
+export function serializeThread(thread, user) {
   const hasOwnSubject = thread.subject !== null;
   const subject = {
     text: thread.subject ?? thread.title,
@@ -46,7 +46,8 @@ export function serializeThread(thread, lastMessage, user) {
     recipient: serializeRecipient(thread, user),
     readSequenceNumber: thread.readSequenceNumber ?? 0,
     lastSequenceNumber: thread.lastSequenceNumber,
-    lastMessage: lastMessage ? serializeMessage(lastMessage, user) : null,
+    lastMessage:
+      thread.lastMessage && serializeMessage(thread.lastMessage, user),
     lastActivityAt: thread.lastActivityAt,
     unreadCount: thread.unreadCount ?? 0,
     ...(user.role === 'manager' && { needsReplySince: thread.needsReplySince }),

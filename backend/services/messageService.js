@@ -1,4 +1,5 @@
 import { SOCKET_EVENTS } from '@domelda/domain';
+import { runAsOneStatement } from '../database/runAsOneStatement.js';
 import { insertMessage } from '../models/messageModel.js';
 import {
   getTargetLanguages,
@@ -38,18 +39,21 @@ export async function appendMessage(unitOfWork, author, thread, input) {
     createdAt: new Date(),
   };
   message.sequenceNumber = await allocateSequenceNumber(database, message);
-  await insertMessage(database, message);
-  await recordTicketActivity(database, thread.ticketId);
+  const readers = await listThreadReaders(database, thread);
+  const writes = [
+    insertMessage(database, message),
+    recordTicketActivity(database, thread.ticketId),
+    incrementUnreadCounts(database, message, readers),
+  ];
   if (author.role === 'manager') {
-    await markThreadAnswered(
-      database,
-      thread.id,
-      input.answeredSequenceNumber ?? message.sequenceNumber,
+    const answeredSequenceNumber =
+      input.answeredSequenceNumber ?? message.sequenceNumber;
+    writes.push(
+      markThreadAnswered(database, thread.id, answeredSequenceNumber),
     );
   }
+  await runAsOneStatement(database, writes);
 
-  const readers = await listThreadReaders(database, thread);
-  await incrementUnreadCounts(database, message, readers);
   await queueTranslations(
     unitOfWork,
     [buildMessageSource(message)],

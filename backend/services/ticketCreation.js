@@ -1,4 +1,5 @@
 import { TITLE_LENGTH, countCodePoints, suggestTitle } from '@domelda/domain';
+import { runAsOneStatement } from '../database/runAsOneStatement.js';
 import { insertHistoryEvent } from '../models/historyModel.js';
 import { lockReferencedRow } from '../models/referenceModel.js';
 import { findResidency } from '../models/residencyModel.js';
@@ -93,6 +94,35 @@ function buildInitialThreads(user, ticket, residency) {
   return threads;
 }
 
+// Call this last: the organisation's other new tickets wait from here to the commit.
+async function insertNumberedTicket(database, user, ticket, residency) {
+  const number = await allocateTicketNumber(database, user.orgId);
+  const searchText = buildTicketSearchText({
+    number,
+    title: ticket.title,
+    reporterName: residency?.displayName,
+  });
+  await runAsOneStatement(database, [
+    insertTicket(database, {
+      ...ticket,
+      number,
+      searchText,
+      updatedAt: ticket.createdAt,
+      lastActivityAt: ticket.createdAt,
+    }),
+    insertThreads(
+      database,
+      ticket,
+      buildInitialThreads(user, ticket, residency),
+    ),
+    insertHistoryEvent(database, {
+      ticketId: ticket.id,
+      actorId: user.id,
+      type: 'created',
+    }),
+  ]);
+}
+
 async function storeTicket(unitOfWork, user, input) {
   const { database } = unitOfWork;
   const ticket = {
@@ -110,30 +140,6 @@ async function storeTicket(unitOfWork, user, input) {
   const residency = await validateLocationAndReporter(database, user, ticket);
   await assertAttachmentsUsable(database, user, input);
 
-  const number = await allocateTicketNumber(database, user.orgId);
-  const searchText = buildTicketSearchText({
-    number,
-    title: ticket.title,
-    reporterName: residency?.displayName,
-  });
-  await insertTicket(database, {
-    ...ticket,
-    number,
-    searchText,
-    updatedAt: ticket.createdAt,
-    lastActivityAt: ticket.createdAt,
-  });
-  await insertThreads(
-    database,
-    ticket,
-    buildInitialThreads(user, ticket, residency),
-  );
-  await insertHistoryEvent(database, {
-    ticketId: ticket.id,
-    actorId: user.id,
-    type: 'created',
-  });
-
   const readingLanguages = new Set([
     user.managerLanguage,
     residency?.language ?? user.managerLanguage,
@@ -143,6 +149,7 @@ async function storeTicket(unitOfWork, user, input) {
     [buildTitleSource(ticket), buildDescriptionSource(ticket)],
     [...readingLanguages],
   );
+  await insertNumberedTicket(database, user, ticket, residency);
   queueNotification(unitOfWork, {
     type: 'ticket_created',
     ticketId: ticket.id,
