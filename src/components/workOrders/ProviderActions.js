@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUpdateWorkOrder } from '../../hooks/useWorkOrders';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Row from '../common/Row';
+import { useIsKeyboardVisible } from '../threads/useIsKeyboardVisible';
 
 const STATUS_BUTTONS = [
   { status: 'declined', variant: 'secondary' },
@@ -14,9 +15,10 @@ const STATUS_BUTTONS = [
 ];
 
 // The buttons share one offline hint, so they do not use requiresNetwork.
-const ProviderActions = ({ workOrder, onSelectFinalStatus }) => {
+const ProviderActions = ({ workOrder, style, onSelectFinalStatus }) => {
   const { t } = useTranslation('workOrders');
   const isOnline = useIsOnline();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const { mutateAsync: updateWorkOrder } = useUpdateWorkOrder();
   const buttons = STATUS_BUTTONS.filter(({ status }) =>
     workOrder.allowedStatuses.includes(status),
@@ -27,12 +29,12 @@ const ProviderActions = ({ workOrder, onSelectFinalStatus }) => {
       ? updateWorkOrder({ id: workOrder.id, status })
       : onSelectFinalStatus(status);
 
-  if (buttons.length === 0) {
+  if (isKeyboardVisible) {
     return null;
   }
   return (
-    <>
-      <Row style={styles.row}>
+    <View style={style}>
+      <Row>
         {buttons.map(({ status, variant }) => (
           <Button
             key={status}
@@ -54,14 +56,13 @@ const ProviderActions = ({ workOrder, onSelectFinalStatus }) => {
           {t('common:offline.actionDisabled')}
         </AppText>
       )}
-    </>
+    </View>
   );
 };
 
 export default ProviderActions;
 
 const styles = StyleSheet.create({
-  row: { marginTop: SPACING.xs },
   button: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
-  hint: { textAlign: 'center' },
+  hint: { marginTop: SPACING.xs, textAlign: 'center' },
 });

@@ -5,11 +5,10 @@ import IconRow from '../common/IconRow';
 import PhotoGrid from '../photos/PhotoGrid';
 import TranslatedText from '../threads/TranslatedText';
 import DueDateRow from './DueDateRow';
-import ProviderActions from './ProviderActions';
 import WorkOrderChips from './WorkOrderChips';
 import { getTitleSource } from './workOrderTexts';
 
-const WorkOrderSummary = ({ workOrder, onSelectFinalStatus }) => {
+const WorkOrderSummary = ({ workOrder }) => {
   const { ticket, threadId } = workOrder;
   // The title is the thread's subject, so the thread has its translation flags.
   const { translationPending, translationFailed } =
@@ -32,10 +31,6 @@ const WorkOrderSummary = ({ workOrder, onSelectFinalStatus }) => {
       </IconRow>
       <DueDateRow dueDate={workOrder.dueDate} />
       <PhotoGrid photos={ticket.photoKeys.map(key => ({ key }))} />
-      <ProviderActions
-        workOrder={workOrder}
-        onSelectFinalStatus={onSelectFinalStatus}
-      />
     </Card>
   );
 };

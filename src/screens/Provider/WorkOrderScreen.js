@@ -7,6 +7,7 @@ import WorkOrderStatusChip from '../../components/common/WorkOrderStatusChip';
 import ThreadLayout from '../../components/threads/ThreadLayout';
 import ThreadView from '../../components/threads/ThreadView';
 import FinalStatusSheet from '../../components/workOrders/FinalStatusSheet';
+import ProviderActions from '../../components/workOrders/ProviderActions';
 import SuccessorButton from '../../components/workOrders/SuccessorButton';
 import TextExcerpt from '../../components/workOrders/TextExcerpt';
 import { isWorkOrderOpen } from '../../components/workOrders/workOrderState';
@@ -44,12 +45,7 @@ const WorkOrderScreen = ({ route }) => {
     >
       <ThreadLayout
         threadId={workOrder.threadId}
-        summary={
-          <WorkOrderSummary
-            workOrder={workOrder}
-            onSelectFinalStatus={setFinalStatus}
-          />
-        }
+        summary={<WorkOrderSummary workOrder={workOrder} />}
         collapsedSummary={
           <>
             <WorkOrderStatusChip status={workOrder.status} />
@@ -62,11 +58,15 @@ const WorkOrderScreen = ({ route }) => {
           </>
         }
       >
-        {!isWorkOrderOpen(workOrder) && (
-          <SuccessorButton
+        {/* Outside the summary, so that the actions stay visible when it collapses or scrolls. */}
+        {isWorkOrderOpen(workOrder) ? (
+          <ProviderActions
             workOrder={workOrder}
-            style={styles.successorButton}
+            style={styles.actions}
+            onSelectFinalStatus={setFinalStatus}
           />
+        ) : (
+          <SuccessorButton workOrder={workOrder} style={styles.actions} />
         )}
         <ThreadView threadId={workOrder.threadId} onRefresh={query.refetch} />
       </ThreadLayout>
@@ -85,5 +85,5 @@ export default WorkOrderScreen;
 
 const styles = StyleSheet.create({
   title: { flex: 1 },
-  successorButton: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
+  actions: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
 });
