@@ -7,7 +7,8 @@ export const MAX_IMAGE_PIXELS = 70_000_000;
 const PHOTO_QUALITY = 80;
 const THUMBNAIL_QUALITY = 72;
 const THUMBNAIL_EDGE_PIXELS = 320;
-const MAX_THUMBNAIL_BYTES = 30_000;
+// Under 30 KB with the response headers.
+const MAX_THUMBNAIL_BYTES = 29_000;
 const ENCODER_OPTIONS_BY_FORMAT = {
   // Optimised Huffman tables would keep the whole image in memory.
   jpeg: { quality: 85, optimiseCoding: false },
