@@ -9,7 +9,11 @@ export function enablePreparedStatements(database) {
     if (query.queryContext()?.isPlanReuseDisabled) {
       return;
     }
-    const { sql } = query.toSQL();
+    const { sql, bindings } = query.toSQL();
+    // SQL without bindings may hold several commands, which cannot be prepared.
+    if (bindings.length === 0) {
+      return;
+    }
     if (!namesBySql.has(sql) && namesBySql.size < MAX_STATEMENT_COUNT) {
       namesBySql.set(sql, `statement_${namesBySql.size}`);
     }

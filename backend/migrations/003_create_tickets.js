@@ -85,7 +85,6 @@ export async function up(database) {
     create table thread_reads (
       thread_id uuid not null references threads,
       user_id uuid not null references users,
-      ticket_id uuid not null,
       user_role text not null,
       read_sequence_number integer not null default 0,
       unread_count integer not null,
@@ -93,7 +92,6 @@ export async function up(database) {
       last_message_at timestamptz(3),
       primary key (thread_id, user_id)
     );
-    create index on thread_reads (user_id, ticket_id) where unread_count > 0;
     create index on thread_reads (user_id, last_message_at, thread_id) where unread_count > 0;
 
     create table work_orders (

@@ -1,4 +1,5 @@
 import { OPEN_WORK_ORDER_STATUSES, getLongRunnerCutoff } from '@domelda/domain';
+import { filterUnreadRows } from './threadStateModel.js';
 import { filterOpenTickets } from './ticketModel.js';
 import {
   filterVisibleThreads,
@@ -60,11 +61,10 @@ export async function countThreadsNeedingReply(database, user) {
 
 export async function countUnreadThreads(database, user) {
   const unreadThreads = database('threadReads')
-    .where({ userId: user.id })
-    .whereRaw('unread_count > 0')
+    .modify(filterUnreadRows, user)
     // The order selects the index; without it, PostgreSQL may scan the table.
     .orderBy('lastMessageAt')
-    .limit(MAX_UNREAD_THREAD_COUNT, { skipBinding: true })
+    .limit(MAX_UNREAD_THREAD_COUNT)
     .select('threadId');
   const { count } = await database(unreadThreads.as('unreadThreads')).first(
     database.raw(COUNT_SQL),

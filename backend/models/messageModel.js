@@ -18,7 +18,7 @@ const MESSAGE_COLUMNS_SQL = `
   ${buildTranslationsSql('message', 'messages.id')} as translations,
   (select json_agg(json_build_object('key', key, 'fileName', file_name, 'sizeBytes', size_bytes)
       order by array_position(messages.file_keys, key))
-    from media where key = any(messages.file_keys)) as files`;
+    from media where messages.file_keys <> '{}' and key = any(messages.file_keys)) as files`;
 
 // A subquery for the newest message of `threads` as JSON, or null.
 export const LAST_MESSAGE_SQL = `(

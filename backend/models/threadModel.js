@@ -2,6 +2,7 @@ import { filterByValues } from '../database/filters.js';
 import { fetchPage } from '../database/pagination.js';
 import { LAST_MESSAGE_SQL } from './messageModel.js';
 import { PROVIDER_ACCOUNT_LANGUAGE_SQL } from './threadReaderModel.js';
+import { filterUnreadRows } from './threadStateModel.js';
 import { buildTranslationsSql } from './translationSql.js';
 import { filterVisibleThreads } from './visibility.js';
 
@@ -12,8 +13,8 @@ const LATEST_ACTIVITY_FIRST = {
 const LATEST_UNREAD_FIRST = {
   direction: 'desc',
   columns: {
-    'ownReads.lastMessageAt': 'timestamp',
-    'ownReads.threadId': 'uuid',
+    'threadReads.lastMessageAt': 'timestamp',
+    'threadReads.threadId': 'uuid',
   },
 };
 const LONGEST_WAIT_FIRST = {
@@ -21,19 +22,22 @@ const LONGEST_WAIT_FIRST = {
   columns: { 'threads.needsReplySince': 'timestamp', 'threads.id': 'uuid' },
 };
 
-// In an internal thread the other side is every other manager.
 const THREAD_COLUMNS_SQL = `
-  threads.*, tickets.number as ticket_number, tickets.status as ticket_status,
-  tickets.title, tickets.title_lang, own_reads.read_sequence_number, own_reads.unread_count,
-  own_reads.last_message_at, own_reads.thread_id, ${LAST_MESSAGE_SQL} as last_message,
+  threads.*, reads.*, tickets.number as ticket_number, tickets.status as ticket_status,
+  tickets.title, tickets.title_lang, ${LAST_MESSAGE_SQL} as last_message,
   coalesce(residents.display_name, providers.company_name) as party_name,
   coalesce(residents.language, providers.language) as party_language,
   ${PROVIDER_ACCOUNT_LANGUAGE_SQL} as provider_account_language,
   case when threads.subject is null then ${buildTranslationsSql('title', 'tickets.id')}
-    else ${buildTranslationsSql('subject', 'threads.id')} end as subject_translations,
-  (select max(read_sequence_number) from thread_reads
-    where thread_id = threads.id and user_id <> :id
-      and (user_role <> :role or threads.kind = 'internal')) as recipient_read_sequence_number`;
+    else ${buildTranslationsSql('subject', 'threads.id')} end as subject_translations`;
+
+// In an internal thread the other side is every other manager.
+const READS_JOIN_SQL = `cross join lateral (
+  select max(read_sequence_number) filter (where user_id = :id) as read_sequence_number,
+    max(unread_count) filter (where user_id = :id) as unread_count,
+    max(read_sequence_number) filter (where user_id <> :id
+      and (user_role <> :role or threads.kind = 'internal')) as recipient_read_sequence_number
+  from thread_reads where thread_id = threads.id) as reads`;
 
 function selectThreads(database, user) {
   return database('threads')
@@ -41,12 +45,15 @@ function selectThreads(database, user) {
     .join('tickets', 'tickets.id', 'threads.ticketId')
     .leftJoin('users as residents', 'residents.id', 'threads.residentId')
     .leftJoin('providers', 'providers.id', 'threads.providerId')
-    .leftJoin('threadReads as ownReads', join =>
-      join
-        .on('ownReads.threadId', 'threads.id')
-        .andOnVal('ownReads.userId', user.id),
-    )
+    .joinRaw(READS_JOIN_SQL, user)
     .modify(filterVisibleThreads, user);
+}
+
+function filterUnreadThreads(query, user) {
+  query
+    .join('threadReads', 'threadReads.threadId', 'threads.id')
+    .modify(filterUnreadRows, user)
+    .select('threadReads.lastMessageAt', 'threadReads.threadId');
 }
 
 export function findThread(database, user, threadId) {
@@ -74,7 +81,7 @@ export async function findThreadPage(
   }
   if (filter === 'unread') {
     return fetchPage(
-      query.whereRaw('own_reads.unread_count > 0'),
+      query.modify(filterUnreadThreads, user),
       LATEST_UNREAD_FIRST,
       page,
     );

@@ -1,4 +1,6 @@
-// A thread's sequence, needs-reply and unread state. The caller holds the ticket's lock.
+import { disablePlanReuse } from '../database/preparedStatements.js';
+
+// A thread's sequence, needs-reply and unread state. The caller of a write holds the ticket's lock.
 
 const ALLOCATE_SEQUENCE_NUMBER_SQL = `
   update threads set last_sequence_number = last_sequence_number + 1, last_activity_at = :createdAt,
@@ -18,8 +20,8 @@ const MARK_ANSWERED_SQL = `
   where id = :threadId and needs_reply_since is not null`;
 
 const MARK_READ_SQL = `
-  insert into thread_reads (thread_id, user_id, ticket_id, user_role, read_sequence_number, unread_count)
-  select id, :userId, ticket_id, :userRole, least(:sequenceNumber, last_sequence_number), (
+  insert into thread_reads (thread_id, user_id, user_role, read_sequence_number, unread_count)
+  select id, :userId, :userRole, least(:sequenceNumber, last_sequence_number), (
       select count(*) from messages
       where thread_id = threads.id and sequence_number > :sequenceNumber and author_id <> :userId)
   from threads where id = :threadId
@@ -55,12 +57,11 @@ export function clearNeedsReply(database, ticketId) {
 
 // A reader without a row has neither read nor written any earlier message.
 export function incrementUnreadCounts(database, message, readers) {
-  const { threadId, ticketId, authorId, sequenceNumber, createdAt } = message;
+  const { threadId, authorId, sequenceNumber, createdAt } = message;
   const rows = readers
     .filter(({ userId }) => userId !== null)
     .map(({ userId, role }) => ({
       threadId,
-      ticketId,
       userId,
       userRole: role,
       unreadCount: userId === authorId ? sequenceNumber - 1 : sequenceNumber,
@@ -92,6 +93,14 @@ export async function advanceReadMarker(
     userRole: user.role,
   });
   return rows.length > 0;
+}
+
+// A resident has a few unread rows and a manager can have 100,000, so no plan fits both.
+export function filterUnreadRows(query, user) {
+  query
+    .where('threadReads.userId', user.id)
+    .where('threadReads.unreadCount', '>', 0)
+    .modify(disablePlanReuse);
 }
 
 export async function getReadSequenceNumber(database, threadId, userId) {

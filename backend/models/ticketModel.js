@@ -32,8 +32,9 @@ const SUMMARY_COLUMNS_SQL = `
   (select label from units where id = tickets.unit_id) as unit_label,
   (select display_name from users where id = tickets.assignee_id) as assignee_name,
   ${buildTranslatedTextSql('title', 'tickets.id')} as translated_title,
-  (select cast(coalesce(sum(unread_count), 0) as integer) from thread_reads
-    where user_id = :id and ticket_id = tickets.id and unread_count > 0) as unread_count`;
+  (select cast(coalesce(sum(unread_count), 0) as integer)
+    from threads join thread_reads on thread_id = threads.id and user_id = :id
+    where threads.ticket_id = tickets.id) as unread_count`;
 
 // "Lindenweg 4, 10115 Berlin · 3.1"
 export const TICKET_ADDRESS_SQL = `concat_ws(' · ',

@@ -14,7 +14,7 @@ after(dropDatabase);
 async function countPreparedStatements(buildQueries) {
   const database = createDatabase(databaseUrl, createLogger('silent'));
   const statements = await database.transaction(async transaction => {
-    for (const query of buildQueries(() => transaction('pgTables'))) {
+    for (const query of buildQueries(transaction)) {
       await query;
     }
     return transaction('pgPreparedStatements').whereLike(
@@ -27,34 +27,42 @@ async function countPreparedStatements(buildQueries) {
 }
 
 test('queries that differ only in their values share one prepared statement', async () => {
-  const statementCount = await countPreparedStatements(selectTables => [
-    selectTables().where({ tablename: 'tickets' }),
-    selectTables().where({ tablename: 'threads' }),
+  const statementCount = await countPreparedStatements(database => [
+    database('pgTables').where({ tablename: 'tickets' }),
+    database('pgTables').where({ tablename: 'threads' }),
   ]);
 
   assert.equal(statementCount, 1);
 });
 
 test('a search is planned for its own words', async () => {
-  const statementCount = await countPreparedStatements(selectTables => [
-    selectTables().modify(filterBySearch, 'tablename', 'tickets'),
+  const statementCount = await countPreparedStatements(database => [
+    database('pgTables').modify(filterBySearch, 'tablename', 'tickets'),
   ]);
 
   assert.equal(statementCount, 0);
 });
 
 test('a filtered list is planned for its own values', async () => {
-  const statementCount = await countPreparedStatements(selectTables => [
-    selectTables().modify(filterByValues, { tablename: 'tickets' }),
+  const statementCount = await countPreparedStatements(database => [
+    database('pgTables').modify(filterByValues, { tablename: 'tickets' }),
+  ]);
+
+  assert.equal(statementCount, 0);
+});
+
+test('SQL with several commands runs unprepared', async () => {
+  const statementCount = await countPreparedStatements(database => [
+    database.raw('select from pg_tables; select from pg_tables'),
   ]);
 
   assert.equal(statementCount, 0);
 });
 
 test('the number of prepared statements is bounded', async () => {
-  const statementCount = await countPreparedStatements(selectTables =>
+  const statementCount = await countPreparedStatements(database =>
     Array.from({ length: MAX_STATEMENT_COUNT + 1 }, (item, index) =>
-      selectTables().first(`tablename as name${index}`),
+      database('pgTables').first(`tablename as name${index}`),
     ),
   );
 
