@@ -22,6 +22,10 @@ export async function startServer({ config, ...adapters }) {
 
   // Lets requests and jobs in progress finish.
   async function stopServer() {
+    // A busy keep-alive connection would otherwise keep httpServer open for ever.
+    httpServer.prependListener('request', (request, response) =>
+      response.setHeader('Connection', 'close'),
+    );
     await Promise.all([context.realtime.closeServers(), stopJobRunners()]);
     await database.destroy();
   }

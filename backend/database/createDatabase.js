@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import knex from 'knex';
 import pg from 'pg';
 import { enablePreparedStatements } from './preparedStatements.js';
@@ -44,6 +45,13 @@ function convertResult(result) {
   return result instanceof Object ? convertRows([result])[0] : result;
 }
 
+// A silent connection is destroyed. pg's own query_timeout leaves it open, so it
+// could return to the pool with half a transaction that its next user commits.
+function createSocket() {
+  const socket = new Socket();
+  return socket.setTimeout(QUERY_TIMEOUT_MS, () => socket.destroy());
+}
+
 // Identifiers are camelCase in the query builder and in results, and snake_case
 // in raw SQL. database.raw() resolves to its rows.
 export function createDatabase(databaseUrl, logger) {
@@ -52,9 +60,12 @@ export function createDatabase(databaseUrl, logger) {
     connection: {
       connectionString: databaseUrl,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-      query_timeout: QUERY_TIMEOUT_MS,
+      stream: createSocket,
+      // Releases the locks of a transaction whose client is cut off.
+      idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
     },
-    pool: { min: 0, max: POOL_SIZE },
+    // An unused connection closes before its socket times out.
+    pool: { min: 0, max: POOL_SIZE, idleTimeoutMillis: QUERY_TIMEOUT_MS / 2 },
     acquireConnectionTimeout: CONNECTION_TIMEOUT_MS,
     // Keeps bound values, such as message text, out of error messages.
     compileSqlOnError: false,

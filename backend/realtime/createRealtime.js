@@ -1,5 +1,6 @@
 import { SOCKET_EVENTS } from '@domelda/domain';
 import { Server } from 'socket.io';
+import { createRedisAdapter } from './redisAdapter.js';
 import { getSessionRoom, getTicketRoom } from './rooms.js';
 import { authenticateSocket, handleConnection } from './socketHandlers.js';
 
@@ -11,6 +12,9 @@ export function createRealtime(httpServer, context) {
     serveClient: false,
     maxHttpBufferSize: MAX_PACKET_BYTES,
   });
+  if (context.config.redisUrl) {
+    socketServer.adapter(createRedisAdapter(context));
+  }
   socketServer.use((socket, next) => authenticateSocket(context, socket, next));
   socketServer.on('connection', socket => handleConnection(context, socket));
 

@@ -3,7 +3,7 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
 // Serves SMTP on loopback and collects each e-mail as parsed by mailparser.
-// The mode is 'normal', 'hang' (no answer to a recipient) or 'refuse'.
+// The mode is 'normal', 'hang' (no answer to a recipient), 'refuse' or 'nonsense'.
 export async function startFakeSmtpServer() {
   let mode = 'normal';
   const receivedEmails = [];
@@ -15,6 +15,10 @@ export async function startFakeSmtpServer() {
       resumeCallbacks.push(() => handleRecipient(recipient, session, callback));
     } else if (mode === 'refuse' || refusedAddresses.has(recipient.address)) {
       callback(new Error('Mailbox unavailable'));
+    } else if (mode === 'nonsense') {
+      callback(
+        Object.assign(new Error('<html>'), { responseCode: 'HTTP/1.1' }),
+      );
     } else {
       callback();
     }
