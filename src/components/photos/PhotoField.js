@@ -1,6 +1,8 @@
 import { MAX_PHOTO_COUNT } from '@domelda/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import { useDraft, useDraftActions } from '../../hooks/useDrafts';
 import Button from '../common/Button';
 import Field from '../common/Field';
@@ -34,6 +36,7 @@ const PhotoField = ({ draftKey }) => {
           icon="camera-plus-outline"
           label={t('add')}
           onPress={() => setIsSheetOpen(true)}
+          style={photos.length > 0 && styles.buttonUnderPhotos}
         />
       )}
       {isSheetOpen && (
@@ -47,3 +50,7 @@ const PhotoField = ({ draftKey }) => {
 };
 
 export default PhotoField;
+
+const styles = StyleSheet.create({
+  buttonUnderPhotos: { marginTop: SPACING.sm },
+});

@@ -19,10 +19,16 @@ import TranslatedText from '../threads/TranslatedText';
 import { getAssigneeText } from './assigneeText';
 import { findStatusAction } from './statusActions';
 
-// A suggested title is the start of the description, and is in the header too.
-function isTitleInDescription({ title, translatedText, originalText }) {
+// The header cuts a longer title off on a small phone.
+const MAX_HEADER_TITLE_LENGTH = 40;
+
+// A suggested title can also be read in full at the start of the description.
+function isTitleShownElsewhere({ title, translatedText, originalText }) {
   const description = translatedText ?? originalText;
-  return description.toLowerCase().includes(title.toLowerCase());
+  return (
+    title.length <= MAX_HEADER_TITLE_LENGTH ||
+    description.toLowerCase().includes(title.toLowerCase())
+  );
 }
 
 const RequestSummary = ({ ticket, onStatusAction }) => {
@@ -46,7 +52,7 @@ const RequestSummary = ({ ticket, onStatusAction }) => {
           )}
         </AppText>
       </Row>
-      {!isTitleInDescription(ticket) && (
+      {!isTitleShownElsewhere(ticket) && (
         <AppText variant="title">{ticket.title}</AppText>
       )}
       <TranslatedText

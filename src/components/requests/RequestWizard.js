@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { joinParts } from '../../utils/formatters';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import ErrorMessage from '../common/ErrorMessage';
@@ -26,10 +27,19 @@ const RequestWizard = () => {
   const { t } = useTranslation('requests');
   const wizard = useRequestWizard(STEPS);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const { stepIndex, isLastStep } = wizard;
+  const { stepIndex, isLastStep, request, fieldErrors } = wizard;
   const { name, Step } = STEPS[stepIndex];
   const isFirstStep = stepIndex === 0;
 
+  const subtitle = joinParts(
+    t('wizard.step', { number: stepIndex + 1, total: STEPS.length }),
+    !isFirstStep && t(`common:category.${request.category}`),
+  );
+  // The last step scrolls, so an invalid field can be off screen.
+  const validationText =
+    isLastStep &&
+    Object.keys(fieldErrors).length > 0 &&
+    t('wizard.checkFields');
   const discardAction = wizard.hasContent && {
     icon: 'trash-can-outline',
     label: t('wizard.discardDraft'),
@@ -37,7 +47,7 @@ const RequestWizard = () => {
   };
   const footer = !isFirstStep && (
     <>
-      <ErrorMessage text={wizard.submitErrorText} />
+      <ErrorMessage text={wizard.submitErrorText ?? validationText} />
       <Button
         label={isLastStep ? t('wizard.submit') : t('common:actions.continue')}
         icon={isLastStep ? 'send' : undefined}
@@ -49,10 +59,7 @@ const RequestWizard = () => {
   return (
     <Screen
       title={t('newRequest')}
-      subtitle={t('wizard.step', {
-        number: stepIndex + 1,
-        total: STEPS.length,
-      })}
+      subtitle={subtitle}
       backType={isFirstStep ? 'close' : 'back'}
       actions={[discardAction]}
       footer={footer}
@@ -63,8 +70,8 @@ const RequestWizard = () => {
           {t(`wizard.${name}.heading`)}
         </AppText>
         <Step
-          request={wizard.request}
-          fieldErrors={wizard.fieldErrors}
+          request={request}
+          fieldErrors={fieldErrors}
           onChange={wizard.changeDraft}
         />
       </ScrollContent>

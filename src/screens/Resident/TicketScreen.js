@@ -29,7 +29,7 @@ const TicketScreen = ({ route }) => {
   if (queuedEntry) {
     return (
       <Screen
-        title={t('newRequest')}
+        title={t('ticket.queuedTitle')}
         subtitle={t(`common:category.${queuedEntry.body.category}`)}
       >
         <QueuedTicketView entry={queuedEntry} />
