@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
+import { useContactActions } from '../../hooks/useContactActions';
 import { formatTimeAgo } from '../../utils/dates';
 import { formatUserName, joinParts } from '../../utils/formatters';
 import IconButton from '../common/IconButton';
 import IconRow from '../common/IconRow';
-import { useContactActions } from './useContactActions';
+import { getReporterContact } from './ticketLabels';
 
 const ReporterRow = ({ ticket }) => {
   const { t } = useTranslation('tickets');
-  const contactActions = useContactActions(ticket);
+  const contactActions = useContactActions(getReporterContact(ticket));
   const { reporterId, reporterName, reporterType, createdAt } = ticket;
 
   const contactButtons = contactActions.map(({ icon, label, onPress }) => (

@@ -1,8 +1,9 @@
 import { OPEN_TICKET_STATUSES } from '@domelda/domain';
 import { useTranslation } from 'react-i18next';
+import { useContactActions } from '../../hooks/useContactActions';
 import { useCurrentUser } from '../../hooks/useSession';
 import ActionSheet from '../common/ActionSheet';
-import { useContactActions } from './useContactActions';
+import { getReporterContact } from './ticketLabels';
 
 const TicketMenuSheet = ({
   ticket,
@@ -13,7 +14,7 @@ const TicketMenuSheet = ({
 }) => {
   const { t } = useTranslation('tickets');
   const currentUser = useCurrentUser();
-  const contactActions = useContactActions(ticket);
+  const contactActions = useContactActions(getReporterContact(ticket));
 
   const buildSheetAction = (sheetName, icon, label) => ({
     label,

@@ -20,3 +20,11 @@ export function listCategoryOptions() {
     label: i18n.t(`category.${category}`),
   }));
 }
+
+export function getReporterContact(ticket) {
+  return {
+    name: ticket.reporterName,
+    phone: ticket.reporterPhone,
+    email: ticket.reporterEmail,
+  };
+}
