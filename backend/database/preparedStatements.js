@@ -9,7 +9,7 @@ export function enablePreparedStatements(database) {
     if (query.queryContext()?.isPlanReuseDisabled) {
       return;
     }
-    const { sql, bindings } = query.toSQL();
+    const { sql, bindings = [] } = query.toSQL();
     // SQL without bindings may hold several commands, which cannot be prepared.
     if (bindings.length === 0) {
       return;
