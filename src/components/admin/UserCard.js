@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import { useCurrentUser } from '../../hooks/useSession';
 import { formatResidentUnit, isolateDirection } from '../../utils/formatters';
 import Chip from '../common/Chip';
@@ -49,7 +51,7 @@ const UserCard = ({ user, unit, onPress }) => {
       {user.role === 'resident' && !unit && (
         <ResidentUnits units={user.units} />
       )}
-      <Row>
+      <Row style={styles.chips}>
         {unit && (
           <Chip
             tone="info"
@@ -68,3 +70,7 @@ const UserCard = ({ user, unit, onPress }) => {
 };
 
 export default UserCard;
+
+const styles = StyleSheet.create({
+  chips: { marginTop: SPACING.xs },
+});

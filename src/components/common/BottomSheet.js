@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     paddingStart: SPACING.lg,
     paddingEnd: 6,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { paddingTop: SPACING.sm },
   footer: {
     gap: SPACING.sm,
