@@ -37,7 +37,7 @@ const NotificationSection = () => {
           <ListRow
             icon="bell-off-outline"
             tone="warning"
-            title={t('common:actions.openSettings')}
+            title={t('notifications.openSystemSettings')}
             onPress={openSystemSettings}
           />
         )}

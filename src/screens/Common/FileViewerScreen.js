@@ -6,7 +6,7 @@ import Screen from '../../components/common/Screen';
 import { showSuccessToast } from '../../components/common/toast';
 import ImageContent from '../../components/documents/ImageContent';
 import PdfContent from '../../components/documents/PdfContent';
-import { SPACING } from '../../constants/theme';
+import { RADII, SPACING } from '../../constants/theme';
 import { useDevice } from '../../hooks/useDevice';
 import { useDownloadedFile } from '../../hooks/useDownloadedFile';
 
@@ -55,5 +55,11 @@ const FileViewerScreen = ({ route }) => {
 export default FileViewerScreen;
 
 const styles = StyleSheet.create({
-  content: { flex: 1, marginTop: SPACING.md },
+  content: {
+    flex: 1,
+    overflow: 'hidden',
+    marginTop: SPACING.md,
+    borderTopStartRadius: RADII.card,
+    borderTopEndRadius: RADII.card,
+  },
 });
