@@ -63,6 +63,8 @@ export function createDatabase(databaseUrl, logger) {
       stream: createSocket,
       // Releases the locks of a transaction whose client is cut off.
       idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
+      // A high row estimate would start a compilation that takes longer than the query.
+      options: '-c jit=off',
     },
     // An unused connection closes before its socket times out.
     pool: { min: 0, max: POOL_SIZE, idleTimeoutMillis: QUERY_TIMEOUT_MS / 2 },

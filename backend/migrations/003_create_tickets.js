@@ -28,6 +28,9 @@ export async function up(database) {
       last_activity_at timestamptz(3) not null default now(),
       unique (org_id, number)
     );
+    -- With the default of 100, a rare word that is in the sample counts as 1% of the
+    -- rows, and its search scans the table.
+    alter table tickets alter search_text set statistics 500;
     create index on tickets (org_id, status, number);
     create index on tickets (property_id, number);
     create index on tickets (reporter_id, number);

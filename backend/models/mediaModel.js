@@ -29,23 +29,35 @@ function selectDocumentKeys(database, keys) {
     .whereIn('documents.fileKey', keys);
 }
 
+// A scalar subquery, which runs once for each row that holds a key. With a join or
+// EXISTS, the planner expects thousands of such rows and scans the other table.
+function filterByRelatedRow(query, relatedRows) {
+  query.whereRaw('? is not null', [relatedRows.select('id').limit(1)]);
+}
+
 // A provider sees a ticket's photos through its work order.
-function filterVisibleTicketPhotos(query, user) {
+function filterVisibleTicketPhotos(query, database, user) {
   if (user.role === 'provider') {
-    query
-      .join('workOrders', 'workOrders.ticketId', 'tickets.id')
+    const workOrders = database('workOrders')
+      .whereColumn('workOrders.ticketId', 'tickets.id')
       .modify(filterVisibleWorkOrders, user);
+    query.modify(filterByRelatedRow, workOrders);
   } else {
     query.modify(filterVisibleTickets, user);
   }
 }
 
 function selectVisibleMedia(database, user, keys) {
+  const threads = database('threads')
+    .whereColumn('threads.id', 'messages.threadId')
+    .modify(filterVisibleThreads, user);
   const visibleKeys = database.unionAll([
-    selectTicketKeys(database, keys).modify(filterVisibleTicketPhotos, user),
-    selectMessageKeys(database, keys)
-      .join('threads', 'threads.id', 'messages.threadId')
-      .modify(filterVisibleThreads, user),
+    selectTicketKeys(database, keys).modify(
+      filterVisibleTicketPhotos,
+      database,
+      user,
+    ),
+    selectMessageKeys(database, keys).modify(filterByRelatedRow, threads),
     selectDocumentKeys(database, keys).modify(filterVisibleDocuments, user),
   ]);
   return database('media')
