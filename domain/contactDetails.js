@@ -2,25 +2,48 @@ import { find as findLinkifyMatches } from 'linkifyjs';
 import { convertToAsciiDigits } from './numbers.js';
 
 const MIN_PHONE_DIGIT_COUNT = 7;
-const DIGIT_SEQUENCE_PATTERN = /\(?\+?\p{Nd}(?:[\p{Zs}()/.–-]{0,3}\p{Nd})+/gu;
+// E.164 allows 15 digits after the prefix 00. A longer sequence is usually an IBAN.
+const MAX_PHONE_DIGIT_COUNT = 17;
 
-const DATE_OR_TIME = String.raw`\d{4}-\d\d-\d\d|\d\d?[./-]\d\d?[./-](?:\d{4}|\d\d)|\d\d?\.\d\d\.?`;
-// Matches "15.01.2027", "8.00 - 12.00", and the "15.01.2027 9" of "15.01.2027 9:00".
+// Digits with up to three separators between them. It starts with a parenthesis
+// only at an area code, and ends at the full stop of a sentence.
+const DIGIT_SEQUENCE_PATTERN =
+  /(?:\((?=[+ \p{Nd}]{1,7}\)))?\+?\p{Nd}(?:(?!\. )[\p{Zs}\p{Pd}()/.]{0,3}\p{Nd})+/gu;
+
+const YEAR = String.raw`(?:19|20)\d\d`;
+const DAY_OR_HOUR = String.raw`(?:[0-2]?\d|3[01])`;
+const DATE_OR_TIME = [
+  String.raw`${YEAR}(?:[./-]\d\d[./-]\d\d|/${YEAR})?`, // 2027-01-15, 2025/2026
+  String.raw`(?:\d\d?[./-]){1,2}${YEAR}`, // 15.01.2027, 01/2027
+  String.raw`(?:\d\d?[./]){2}\d\d`, // 15.01.27
+  String.raw`${DAY_OR_HOUR}(?:\.\d\d?)?\.?`, // 15.01., 8.00, the 9 of 9:00
+].join('|');
 const DATE_RANGE_PATTERN = new RegExp(
-  `^\\(?(?:${DATE_OR_TIME})(?:[ –-]+(?:${DATE_OR_TIME}|\\d\\d?)){0,2}$`,
+  `^(?:${DATE_OR_TIME})(?:[ –-]+(?:${DATE_OR_TIME})){0,2}$`,
 );
+const CURRENCY_SUFFIX_PATTERN =
+  /^(?:,\d\d|,-)?\p{Zs}?(?:\p{Sc}|(?:euro?|chf|pln|zł)(?!\p{L}))/iu;
 
-function isPhoneNumber(digitSequence) {
-  const digitCount = digitSequence.match(/\p{Nd}/gu).length;
+// "kaputt.Es" is a missing space after a full stop, not a Spanish domain.
+const JOINED_SENTENCES_PATTERN = /^[\p{L}\d-]+\.\p{Lu}\p{L}*$/u;
+
+function countDigits(digitSequence) {
+  return digitSequence.match(/\p{Nd}/gu).length;
+}
+
+// digitSequence starts at `index` of `text`.
+function isPhoneNumber(digitSequence, index, text) {
   return (
-    digitCount >= MIN_PHONE_DIGIT_COUNT &&
-    !DATE_RANGE_PATTERN.test(digitSequence)
+    countDigits(digitSequence) >= MIN_PHONE_DIGIT_COUNT &&
+    !DATE_RANGE_PATTERN.test(convertToAsciiDigits(digitSequence)) &&
+    !CURRENCY_SUFFIX_PATTERN.test(text.slice(index + digitSequence.length))
   );
 }
 
-function findPhoneNumbers(text) {
+function findPhoneLinks(text) {
   return [...text.matchAll(DIGIT_SEQUENCE_PATTERN)]
-    .filter(([value]) => isPhoneNumber(value))
+    .filter(({ 0: value, index }) => isPhoneNumber(value, index, text))
+    .filter(([value]) => countDigits(value) <= MAX_PHONE_DIGIT_COUNT)
     .map(({ 0: value, index }) => ({
       type: 'phone',
       value,
@@ -38,10 +61,17 @@ export function buildPhoneUrl(phoneNumber) {
   return `tel:${dialString}`;
 }
 
+// Returns the URLs and e-mail addresses, in the format of findLinks.
+export function findWebLinks(text) {
+  return findLinkifyMatches(text, { defaultProtocol: 'https' }).filter(
+    ({ value }) => !JOINED_SENTENCES_PATTERN.test(value),
+  );
+}
+
 // Returns { type: 'url' | 'email' | 'phone', value, href, start, end } in text order.
 export function findLinks(text) {
-  const webLinks = findLinkifyMatches(text, { defaultProtocol: 'https' });
-  const phoneLinks = findPhoneNumbers(text).filter(phoneLink =>
+  const webLinks = findWebLinks(text);
+  const phoneLinks = findPhoneLinks(text).filter(phoneLink =>
     webLinks.every(
       ({ start, end }) => phoneLink.end <= start || phoneLink.start >= end,
     ),
@@ -51,10 +81,13 @@ export function findLinks(text) {
   );
 }
 
+// Also removes the direction marks and parentheses that enclosed them.
 export function removeContactDetails(text) {
   return text
+    .replace(/\p{Bidi_Control}/gu, '')
     .replace(/\S+/g, word => (/.@./.test(word) ? '' : word))
-    .replace(DIGIT_SEQUENCE_PATTERN, value =>
-      isPhoneNumber(value) ? '' : value,
-    );
+    .replace(DIGIT_SEQUENCE_PATTERN, (value, index, remainingText) =>
+      isPhoneNumber(value, index, remainingText) ? '' : value,
+    )
+    .replace(/\(\s*\)/g, '');
 }

@@ -16,28 +16,53 @@ const GREETINGS = [
   'bonjour|bonsoir|hola|buenos días|buenas tardes|bună ziua',
 ].join('|');
 
+const GROUP_ADDRESSEES =
+  'damen und herren|zusammen|hausverwaltung|sirs? or madam|everyone|a tutti|państw[ou]';
+const HONORIFICS = String.raw`frau|herr|[fh]r\.|(?:mrs?|ms)\.?|signora?|sig\.(?:ra)?|panie?|пан[еі]`;
+const NAME_PREFIXES = String.raw`(?:dr|prof)\.?|von|van`;
+
 const GREETING = `^(?:${GREETINGS})`;
 const PUNCTUATION = String.raw`,،!:\n`;
-// "Sehr geehrte Damen und Herren," has an addressee of up to four words.
-const GREETING_WITH_ADDRESSEE_PATTERN = new RegExp(
-  `${GREETING}((?: +[^ ${PUNCTUATION}]+){1,4}) *([${PUNCTUATION}]\\s*)`,
+// Spaces, punctuation, emoji, a smiley, and a dash that is not a minus sign.
+const SEPARATORS = String.raw`(?:[\s.;)${PUNCTUATION}\p{So}\p{Sk}]|\uFE0F|\p{Pd}[\s)])+`;
+
+// A greeting, with an addressee that cannot be the start of the report.
+const GREETING_PATTERN = new RegExp(
+  `${GREETING}(?: (?:${GROUP_ADDRESSEES}|(?:${HONORIFICS})(?: (?:${NAME_PREFIXES}))* [\\p{L}'’-]+))?${SEPARATORS}`,
   'iu',
 );
-const GREETING_PATTERN = new RegExp(`${GREETING}[\\s.${PUNCTUATION}]+`, 'iu');
-const ADDRESSEE_PATTERN =
-  /^ +(?:\p{Lu}\S*(?: +(?:\p{Lu}\S*|und|and|or|e))*|zusammen|all|there|everyone|team|a tutti|(?:liebe[rs]?|signor[aei]?|sig\.\S*) .*)$/u;
+const ABBREVIATION = String.raw`(?:dr|prof|dott|mrs?|ms|[fh]r|sig)\.\p{L}*`;
+const WORD = `(?:${ABBREVIATION}|[^ .${PUNCTUATION}]+)`;
+// A greeting, and up to five words before the next punctuation.
+const SALUTATION_PATTERN = new RegExp(
+  `${GREETING}((?: +${WORD}){1,5}) *(?=[${PUNCTUATION}])(${SEPARATORS})`,
+  'iu',
+);
+const NAME_PATTERN =
+  /^(?:\p{Lu}\p{Ll}\S*(?: (?:\p{Lu}\S*|und|and|or|e))*|all|there|team)$/u;
+const MAX_LOWERCASE_NAME_WORD_COUNT = 3;
 
-// In "Hallo die Heizung ist kalt, ..." the words before the comma are the report.
-// They are an addressee only when they are a name, or end in a comma and a line break.
-function removeGreeting(text) {
-  const match = text.match(GREETING_WITH_ADDRESSEE_PATTERN);
-  if (match) {
-    const [salutation, addressee, separator] = match;
-    if (ADDRESSEE_PATTERN.test(addressee) || /^[,،] *\n/.test(separator)) {
-      return text.slice(salutation.length);
-    }
-  }
-  return text.replace(GREETING_PATTERN, '');
+// In "Hallo es tropft, ..." the words before the comma are the report. They are an
+// addressee when they are capitalised, or are few and end in a comma and a line break.
+function isAddressee(words, separator) {
+  return (
+    NAME_PATTERN.test(words) ||
+    (words.split(' ').length <= MAX_LOWERCASE_NAME_WORD_COUNT &&
+      /^[,،] *\n/.test(separator))
+  );
+}
+
+function removeFirstGreeting(text) {
+  const [salutation, words, separator] = text.match(SALUTATION_PATTERN) ?? [];
+  return salutation && isAddressee(normalizeLine(words), separator)
+    ? text.slice(salutation.length)
+    : text.replace(GREETING_PATTERN, '');
+}
+
+// "Hallo, guten Tag," is two greetings.
+function removeGreetings(text) {
+  const remainingText = removeFirstGreeting(text);
+  return remainingText === text ? text : removeGreetings(remainingText);
 }
 
 function truncateAtWordBoundary(line) {
@@ -61,6 +86,6 @@ function formatTitle(text) {
 // It is shorter than TITLE_LENGTH.min when the description holds nothing else.
 export function suggestTitle(description) {
   const text = normalizeText(description);
-  const title = formatTitle(removeGreeting(text));
+  const title = formatTitle(removeGreetings(text));
   return countCodePoints(title) >= TITLE_LENGTH.min ? title : formatTitle(text);
 }

@@ -1,24 +1,20 @@
-import { find as findLinks } from 'linkifyjs';
+import { findWebLinks } from '@domelda/domain';
 
 // The capture group makes split() return the emoji at the odd indexes.
 const EMOJI_PATTERN = /((?:\p{RGI_Emoji}|\p{Extended_Pictographic})+)/v;
-// "kaputt.Es" is a missing space after a full stop, not a Spanish domain.
-const JOINED_SENTENCES_PATTERN = /^[\p{L}\d-]+\.\p{Lu}\p{L}*$/u;
 // Chinese and Japanese put no space between a URL and the next clause.
 const FULL_WIDTH_PUNCTUATION_PATTERN = /[，。、！？；）]/;
 
 function splitAtLinks(text) {
   const segments = [];
   let startIndex = 0;
-  for (const { value, start } of findLinks(text)) {
-    if (!JOINED_SENTENCES_PATTERN.test(value)) {
-      const [link] = value.split(FULL_WIDTH_PUNCTUATION_PATTERN);
-      segments.push(
-        { type: 'prose', text: text.slice(startIndex, start) },
-        { type: 'link', text: link },
-      );
-      startIndex = start + link.length;
-    }
+  for (const { value, start } of findWebLinks(text)) {
+    const [link] = value.split(FULL_WIDTH_PUNCTUATION_PATTERN);
+    segments.push(
+      { type: 'prose', text: text.slice(startIndex, start) },
+      { type: 'link', text: link },
+    );
+    startIndex = start + link.length;
   }
   return [...segments, { type: 'prose', text: text.slice(startIndex) }];
 }

@@ -6,7 +6,7 @@ import { countCodePoints, normalizeLine, normalizeText } from '../text.js';
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 const EMAIL_PATTERN = /^[^\s@,;:<>()[\]"\\]+@([\p{L}\d-]+\.)+[\p{L}\d-]{2,}$/u;
-const PHONE_PATTERN = /^\(?\+?(\d[ ()/.–-]*){3,20}$/;
+const PHONE_PATTERN = /^\(?\+?(\d[ ()/.\p{Pd}]*){3,20}$/u;
 const URL_PATTERN =
   /^https?:\/\/[\p{L}\d-]+(\.[\p{L}\d-]+)+(:\d+)?([/?#]\S*)?$/iu;
 const LANGUAGE_PATTERN = /^[a-z]{2,3}(-[A-Za-z]{2,4})?$/;
@@ -15,7 +15,7 @@ const DATE_PATTERN = /^2\d{3}-\d\d-\d\d$/;
 const FORMAT_CHARACTER_PATTERN = /\p{Cf}/gu;
 
 export const REQUIRED_ERROR = { code: 'required' };
-export const INVALID_ERROR = { code: 'invalid' };
+const INVALID_ERROR = { code: 'invalid' };
 
 setLocale({
   mixed: {

@@ -20,6 +20,7 @@ const NORMALIZATION_CASES = [
     '\u202a+49\u00a030 23125000\u202c',
     '+49 30 23125000',
   ],
+  [updateProviderSchema, 'phone', '555\u20110142', '555\u20110142'],
   [updateProviderSchema, 'phone', ' ', null],
   [updateProviderSchema, 'trades', 'Dach, Fenster;Dach,', ['Dach', 'Fenster']],
   [updateProviderSchema, 'companyName', 'Nowak\n Sanitär', 'Nowak Sanitär'],
