@@ -5,7 +5,7 @@ import {
   buildSortKey,
   filterBySearch,
 } from '../database/search.js';
-import { selectDirectoryRows } from './directoryModel.js';
+import { lockDirectoryRow, selectDirectoryRows } from './directoryModel.js';
 import { PROPERTY_NAME_SEARCH_TEXT_SQL } from './propertyModel.js';
 
 const UNIT_ORDER = {
@@ -61,6 +61,16 @@ export async function hasDuplicateLabel(database, { id, propertyId, label }) {
     .whereNot({ id })
     .first('id');
   return Boolean(unit);
+}
+
+// Locks the property first, as a new ticket does, which avoids a deadlock with it.
+export async function lockUnitWithProperty(database, user, id) {
+  const unit = await findUnit(database, user, id);
+  if (!unit) {
+    return undefined;
+  }
+  await lockDirectoryRow(database, user, 'properties', unit.propertyId);
+  return lockDirectoryRow(database, user, 'units', id);
 }
 
 // Locks in the order of ids, which avoids a deadlock between two callers.

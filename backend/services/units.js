@@ -1,12 +1,19 @@
 import { lockDirectoryRow } from '../models/directoryModel.js';
-import { hasDuplicateLabel } from '../models/unitModel.js';
-import { buildInputError, requireReference } from '../utils/HttpError.js';
 import {
-  changeDirectoryRecord,
+  hasDuplicateLabel,
+  lockUnitWithProperty,
+} from '../models/unitModel.js';
+import {
+  buildInputError,
+  requireRecord,
+  requireReference,
+} from '../utils/HttpError.js';
+import {
   createDirectoryRecord,
   saveDirectoryRecord,
 } from './directoryRecords.js';
 import { deleteOrArchiveLocation } from './locationRemoval.js';
+import { runUnitOfWork } from './unitOfWork.js';
 
 const tableName = 'units';
 
@@ -30,31 +37,27 @@ export function createUnit(context, user, fields) {
 }
 
 export function updateUnit(context, user, id, changes) {
-  return changeDirectoryRecord(
-    context,
-    user,
-    { tableName, id },
-    async ({ database }, unit) => {
-      const changedUnit = { ...unit, ...changes };
-      if (changedUnit.label !== unit.label) {
-        await assertLabelAvailable(database, user, changedUnit);
-      }
-      await saveDirectoryRecord(database, tableName, changedUnit);
-    },
-  );
+  return runUnitOfWork(context, async ({ database }) => {
+    const unit = requireRecord(
+      await lockUnitWithProperty(database, user, id),
+      'Unit',
+    );
+    const changedUnit = { ...unit, ...changes };
+    if (changedUnit.label !== unit.label) {
+      await assertLabelAvailable(database, user, changedUnit);
+    }
+    await saveDirectoryRecord(database, tableName, changedUnit);
+  });
 }
 
 export function deleteUnit(context, user, id) {
-  return changeDirectoryRecord(
-    context,
-    user,
-    { tableName, id },
-    ({ database }) =>
-      deleteOrArchiveLocation(database, {
-        tableName,
-        id,
-        unitIds: [id],
-        ticketConditions: { unitId: id },
-      }),
-  );
+  return runUnitOfWork(context, async ({ database }) => {
+    requireRecord(await lockUnitWithProperty(database, user, id), 'Unit');
+    await deleteOrArchiveLocation(database, {
+      tableName,
+      id,
+      unitIds: [id],
+      ticketConditions: { unitId: id },
+    });
+  });
 }

@@ -36,6 +36,10 @@ export async function applyUserChanges(
   if (user.isAdmin && hasChanged('isAdmin', 'active')) {
     await assertActiveAdminExists(database, user.orgId);
   }
+  // This locks tickets, so it precedes setResidentUnits, which locks their threads.
+  if (hasChanged('displayName')) {
+    await refreshTicketSearchText(database, { 'tickets.reporterId': user.id });
+  }
   if (unitIds || ownedUnitIds) {
     await setResidentUnits(database, user, { unitIds, ownedUnitIds });
   }
@@ -44,9 +48,6 @@ export async function applyUserChanges(
   }
   if (user.role === 'manager' && !updatedUser.active) {
     await unassignOpenTickets(unitOfWork, actor, user.id);
-  }
-  if (hasChanged('displayName')) {
-    await refreshTicketSearchText(database, { 'tickets.reporterId': user.id });
   }
   // A provider reads in the language of its first active user who has joined.
   const canChangeProviderLanguage =
