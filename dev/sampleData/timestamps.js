@@ -3,6 +3,7 @@ import moment from 'moment';
 const TIMESTAMP_COLUMNS_BY_TABLE = {
   tickets: ['createdAt', 'updatedAt', 'lastActivityAt', 'resolvedAt'],
   threads: ['needsReplySince', 'lastActivityAt'],
+  threadReads: ['lastMessageAt'],
   messages: ['createdAt'],
   workOrders: ['createdAt', 'updatedAt'],
   historyEvents: ['at'],
