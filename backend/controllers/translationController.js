@@ -1,12 +1,11 @@
 import { updateMessageSchema } from '@domelda/domain';
-import { findMessage } from '../models/messageModel.js';
-import { serializeMessage } from '../serializers/messageSerializer.js';
 import { listEngineLanguages } from '../services/engineLanguages.js';
 import {
   correctMessageLanguage,
   requestThreadTranslations,
 } from '../services/translationRequests.js';
 import { parseInput, parsePathId } from '../utils/parseInput.js';
+import { loadMessage } from './messageController.js';
 
 export async function listLanguages(request, response) {
   const items = await listEngineLanguages(request.context);
@@ -24,6 +23,5 @@ export async function updateMessage(request, response) {
   const messageId = parsePathId(request);
   const { lang } = parseInput(updateMessageSchema, request.body);
   await correctMessageLanguage(context, user, messageId, lang);
-  const message = await findMessage(context.database, user, messageId);
-  response.json(serializeMessage(message, user));
+  response.json(await loadMessage(request, messageId));
 }
