@@ -47,10 +47,17 @@ describe('dates', () => {
     expect(formatDurationSince(NOW)).toBe('a minute');
   });
 
-  test('a relative time follows the grammar of the language', async () => {
-    await i18n.changeLanguage('de');
+  test.each([
+    ['de', 'vor 3 Tagen'],
+    ['tr', '3 gün önce'],
+    ['pl', '3 dni temu'],
+    ['uk', '3 дні тому'],
+    ['ru', '3 дня назад'],
+    ['ar', 'منذ 3 أيام'],
+  ])('a relative time in %s is "%s"', async (language, expectedText) => {
+    await i18n.changeLanguage(language);
 
-    expect(formatTimeAgo('2027-01-12T00:00:00')).toBe('vor 3 Tagen');
+    expect(formatTimeAgo('2027-01-12T00:00:00')).toBe(expectedText);
   });
 
   test.each([
@@ -74,10 +81,27 @@ describe('dates', () => {
     ['en', 'Friday, 15 January'],
     ['de', 'Freitag, 15. Januar'],
     ['it', 'venerdì 15 gennaio'],
+    ['tr', '15 Ocak Cuma'],
+    ['pl', 'piątek, 15 stycznia'],
+    ['uk', 'пʼятниця, 15 січня'],
+    ['ru', 'пятница, 15 января'],
+    ['ar', 'الجمعة، 15 يناير'],
   ])('a calendar date in %s is "%s"', async (language, expectedText) => {
     await i18n.changeLanguage(language);
 
     expect(formatCalendarDate('2027-01-15')).toBe(expectedText);
+  });
+
+  test.each([
+    ['tr', '31 Aralık 2026 Perşembe'],
+    ['pl', 'czwartek, 31 grudnia 2026'],
+    ['uk', 'четвер, 31 грудня 2026 р.'],
+    ['ru', 'четверг, 31 декабря 2026 г.'],
+    ['ar', 'الخميس، 31 ديسمبر 2026'],
+  ])('a date of another year in %s is "%s"', async (language, expectedText) => {
+    await i18n.changeLanguage(language);
+
+    expect(formatCalendarDate('2026-12-31')).toBe(expectedText);
   });
 
   test('the current calendar date is the local day', () => {
@@ -97,6 +121,7 @@ describe('formatters', () => {
     ['en', 240 * 1024, '240 KB'],
     ['en', 1024 * 1024 - 1, '1 MB'],
     ['de', 1.5 * 1024 * 1024, '1,5 MB'],
+    ['uk', 1.5 * 1024 * 1024, '1,5 МБ'],
   ])('in %s, %d bytes are "%s"', async (language, sizeBytes, expectedText) => {
     await i18n.changeLanguage(language);
 

@@ -4,6 +4,7 @@ import {
   ENGINE_LANGUAGES,
   FIELD_ERROR_CODES,
   HTTP_STATUS_BY_ERROR_CODE,
+  INTERFACE_LANGUAGES,
   TICKET_CATEGORIES,
   TICKET_STATUSES,
   UNIT_TYPES,
@@ -18,11 +19,15 @@ import {
 
 const LOCALES_DIRECTORY = path.join(__dirname, '../../src/locales');
 
-const languages = readdirSync(LOCALES_DIRECTORY, { withFileTypes: true })
-  .filter(entry => entry.isDirectory())
-  .map(entry => entry.name);
+test('the locale directories match the interface languages', () => {
+  const directoryNames = readdirSync(LOCALES_DIRECTORY, { withFileTypes: true })
+    .filter(entry => entry.isDirectory())
+    .map(entry => entry.name);
 
-describe.each(languages)('locale %s', language => {
+  expect(new Set(directoryNames)).toEqual(new Set(INTERFACE_LANGUAGES));
+});
+
+describe.each(INTERFACE_LANGUAGES)('locale %s', language => {
   test('registers every file with i18next', () => {
     expect(i18n.getDataByLanguage(language)).toEqual(
       readNamespaces(LOCALES_DIRECTORY, language),
@@ -53,4 +58,28 @@ test.each([
   );
 
   expect(missingValues).toEqual([]);
+});
+
+test.each([
+  ['tr', 1, '1 daire'],
+  ['tr', 5, '5 daire'],
+  ['pl', 1, '1 lokal'],
+  ['pl', 12, '12 lokali'],
+  ['pl', 21, '21 lokali'],
+  ['pl', 22, '22 lokale'],
+  ['uk', 3, '3 квартири'],
+  ['uk', 11, '11 квартир'],
+  ['uk', 21, '21 квартира'],
+  ['ru', 3, '3 квартиры'],
+  ['ru', 11, '11 квартир'],
+  ['ru', 21, '21 квартира'],
+  ['ar', 0, 'لا وحدات'],
+  ['ar', 1, 'وحدة واحدة'],
+  ['ar', 2, 'وحدتان'],
+  ['ar', 3, '3 وحدات'],
+  ['ar', 11, '11 وحدة'],
+])('in %s, a unit count of %d is "%s"', (language, count, expectedText) => {
+  const t = i18n.getFixedT(language, 'admin');
+
+  expect(t('properties.unitCount', { count })).toBe(expectedText);
 });

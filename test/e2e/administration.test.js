@@ -59,7 +59,7 @@ test('acceptance check 2: an invited resident lands on their empty home screen',
   await adminApp.page.getByRole('button', { name: 'Lindenweg 4' }).click();
   await adminApp.page.getByRole('button', { name: '3.1' }).click();
   await adminApp.getButton('admin:users.invite.resident').click();
-  await adminApp.getField('admin:fields.name').fill('Giulia Rossi');
+  await adminApp.getField('admin:users.name').fill('Giulia Rossi');
   await adminApp.getField('admin:fields.email').fill(email);
   await adminApp.getButton('admin:users.sendInvite').click();
   await adminApp.getByKey('admin:users.invitePending').waitFor();

@@ -17,7 +17,7 @@ const UserFields = ({ form, emailHint }) => {
         form={form}
         name="displayName"
         type="name"
-        label={t('fields.name')}
+        label={t('users.name')}
       />
       <ContactFields form={form} emailHint={emailHint} />
       {'isAdmin' in form.values && (

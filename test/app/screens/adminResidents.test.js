@@ -57,7 +57,7 @@ test('sends an invite again', async () => {
   await pressButton('Giulia Rossi');
   await pressButton('Invite again');
 
-  await screen.findByText(`Invite sent to ${resident.email}`);
+  await screen.findByText(`Invitation sent to ${resident.email}`);
   expect(await listSentEmails(server, resident.email)).toHaveLength(1);
 });
 

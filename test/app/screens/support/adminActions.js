@@ -37,5 +37,5 @@ export async function confirmAction(name) {
 export async function submitInvite(email) {
   await fillField('Name', 'Mara Berg');
   await fillField('E-mail address', email);
-  await pressButton('Send invite');
+  await pressButton('Send invitation');
 }
