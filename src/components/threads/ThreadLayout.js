@@ -112,6 +112,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     marginTop: SPACING.sm,
+    marginBottom: SPACING.xs,
     marginHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
     paddingHorizontal: SPACING.md,

@@ -19,6 +19,7 @@ export function useMessageScroll({ listRef, rows, onViewMessage }) {
   const [isAtBottom, setIsAtBottom] = useState(true);
   // FlatList does not accept a new onViewableItemsChanged, so that reads a ref.
   const isPositionedRef = useRef(isPositioned);
+  const heightsRef = useRef({ listHeight: 0, contentHeight: Infinity });
 
   const scrollToUnread = () => {
     if (!isPositionedRef.current) {
@@ -31,9 +32,8 @@ export function useMessageScroll({ listRef, rows, onViewMessage }) {
   };
 
   // The rows that are laid out before the marker is reached were never shown.
-  const handleViewableItemsChanged = useCallback(
-    ({ viewableItems }) => {
-      const viewableRows = viewableItems.map(({ item }) => item);
+  const reportViewableRows = useCallback(
+    viewableRows => {
       if (viewableRows.some(({ type }) => type === 'unread')) {
         isPositionedRef.current = true;
         setIsPositioned(true);
@@ -46,7 +46,26 @@ export function useMessageScroll({ listRef, rows, onViewMessage }) {
     [onViewMessage],
   );
 
+  const handleViewableItemsChanged = useCallback(
+    ({ viewableItems }) =>
+      reportViewableRows(viewableItems.map(({ item }) => item)),
+    [reportViewableRows],
+  );
+
   const scheduleScrollToUnread = () => requestAnimationFrame(scrollToUnread);
+
+  // When the content fits, every row is on screen and no scroll event follows.
+  const updateHeights = changes => {
+    const { listHeight, contentHeight } = Object.assign(
+      heightsRef.current,
+      changes,
+    );
+    if (listHeight > 0 && Math.floor(contentHeight) <= Math.ceil(listHeight)) {
+      reportViewableRows(rows);
+    } else {
+      scheduleScrollToUnread();
+    }
+  };
 
   return {
     isPositioned,
@@ -54,8 +73,10 @@ export function useMessageScroll({ listRef, rows, onViewMessage }) {
     scrollProps: {
       // scrollToIndex needs every row up to its target to be measured.
       initialNumToRender: unreadIndex + ROWS_PER_SCREEN,
-      onLayout: scheduleScrollToUnread,
-      onContentSizeChange: scheduleScrollToUnread,
+      onLayout: ({ nativeEvent }) =>
+        updateHeights({ listHeight: nativeEvent.layout.height }),
+      onContentSizeChange: (width, contentHeight) =>
+        updateHeights({ contentHeight }),
       onScrollToIndexFailed: scheduleScrollToUnread,
       viewabilityConfig: VIEWABILITY_CONFIG,
       onViewableItemsChanged: handleViewableItemsChanged,
