@@ -13,7 +13,7 @@ const NETWORK_ERROR_CODES = [
 const TRANSIENT_SQL_STATE_PATTERN = /^(08|40|53|57)...$/;
 // pg and knex give these errors no code.
 const CONNECTION_MESSAGE_PATTERN =
-  /Connection terminated|not queryable|Query read timeout|timeout expired|Timeout acquiring a connection/;
+  /Connection terminated|not queryable|Query read timeout|timeout expired|timeout exceeded when trying to connect|Timeout acquiring a connection/;
 
 export function isDatabaseUnavailableError(error) {
   return (

@@ -1,3 +1,4 @@
+import { scheduler } from 'node:timers/promises';
 import { Logger, parseCronItems, run } from 'graphile-worker';
 import pg from 'pg';
 import {
@@ -8,11 +9,11 @@ import { accountJobs } from './accountJobs.js';
 import { mediaJobs } from './mediaJobs.js';
 import { notificationJobs } from './notificationJobs.js';
 import { recoveryJobs } from './recoveryJobs.js';
-import { superviseRunner } from './superviseRunner.js';
 import { translationJobs } from './translationJobs.js';
 
 const JOB_TIMEOUT_MS = 55_000;
 const WORKERS_PER_RUNNER = 4;
+const DRAIN_POLL_INTERVAL_MS = 10;
 
 // Each runner has its own workers, so a hung translator delays no e-mail and a
 // backlog of notifications delays no sign-in link.
@@ -69,9 +70,6 @@ function startRunner(context, pgPool, jobGroups) {
     pgPool,
     concurrency: WORKERS_PER_RUNNER,
     noHandleSignals: true,
-    // Without batching, a database error while a job's result is stored is an
-    // unhandled rejection. With it, the error stops the runner.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: createWorkerLogger(context.logger),
     taskList: Object.fromEntries(taskEntries),
     parsedCronItems: parseCronItems(
@@ -83,16 +81,17 @@ function startRunner(context, pgPool, jobGroups) {
 // Returns a function that stops the runners once their current jobs have finished.
 export async function startJobRunners(context) {
   const pool = createPool(context);
-  const supervisors = await Promise.all(
+  const runners = await Promise.all(
     JOB_GROUPS_BY_RUNNER.map(jobGroups =>
-      superviseRunner(
-        () => startRunner(context, pool, jobGroups),
-        context.logger,
-      ),
+      startRunner(context, pool, jobGroups),
     ),
   );
   return async function stopJobRunners() {
-    await Promise.all(supervisors.map(({ stopRunner }) => stopRunner()));
+    await Promise.all(runners.map(runner => runner.stop()));
+    // Workers do not await the query that stores a job's result.
+    while (pool.waitingCount > 0) {
+      await scheduler.wait(DRAIN_POLL_INTERVAL_MS);
+    }
     await pool.end();
   };
 }
