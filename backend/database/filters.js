@@ -1,3 +1,4 @@
+import pg from 'pg';
 import { disablePlanReuse } from './preparedStatements.js';
 
 // Adds an equality condition for each value that is not undefined.
@@ -8,5 +9,15 @@ export function filterByValues(query, valuesByColumn) {
     } else if (value !== undefined) {
       query.where(columnName, value).modify(disablePlanReuse);
     }
+  }
+}
+
+// The statuses are literals, so each set of them is a statement with its own plan,
+// which can use a partial index. Adds no condition when `statuses` is undefined.
+export function filterByStatuses(query, columnName, statuses) {
+  if (statuses) {
+    query.whereRaw(`?? = any(${pg.escapeLiteral(`{${statuses.join()}}`)})`, [
+      columnName,
+    ]);
   }
 }

@@ -3,7 +3,7 @@ import {
   OPEN_TICKET_STATUSES,
   getLongRunnerCutoff,
 } from '@domelda/domain';
-import { filterByValues } from '../database/filters.js';
+import { filterByStatuses, filterByValues } from '../database/filters.js';
 import { fetchPage } from '../database/pagination.js';
 import { filterBySearch } from '../database/search.js';
 import {
@@ -56,9 +56,8 @@ function selectTicketSummaries(database, user) {
     .modify(filterVisibleTickets, user);
 }
 
-// A prepared statement can use the partial index of open tickets only with literal values.
 export function filterOpenTickets(query) {
-  query.whereRaw(`tickets.status in ('${OPEN_TICKET_STATUSES.join("', '")}')`);
+  filterByStatuses(query, 'tickets.status', OPEN_TICKET_STATUSES);
 }
 
 function filterLongRunners(query, user) {
@@ -85,8 +84,8 @@ export function findTicket(database, user, ticketId) {
 
 export function findTicketPage(database, user, filters) {
   const query = selectTicketSummaries(database, user)
+    .modify(filterByStatuses, 'tickets.status', filters.status)
     .modify(filterByValues, {
-      'tickets.status': filters.status,
       'tickets.propertyId': filters.propertyId,
       'tickets.category': filters.category,
       'tickets.assigneeId':

@@ -1,5 +1,5 @@
 import { OPEN_WORK_ORDER_STATUSES } from '@domelda/domain';
-import { filterByValues } from '../database/filters.js';
+import { filterByStatuses, filterByValues } from '../database/filters.js';
 import { fetchPage } from '../database/pagination.js';
 import { TICKET_ADDRESS_SQL } from './ticketModel.js';
 import { buildTranslatedTextSql } from './translationSql.js';
@@ -40,10 +40,9 @@ export function findWorkOrder(database, user, workOrderId) {
 }
 
 export function findWorkOrderPage(database, user, filters) {
-  const query = selectWorkOrders(database, user).modify(filterByValues, {
-    'workOrders.status': filters.status,
-    'workOrders.ticketId': filters.ticketId,
-  });
+  const query = selectWorkOrders(database, user)
+    .modify(filterByStatuses, 'workOrders.status', filters.status)
+    .modify(filterByValues, { 'workOrders.ticketId': filters.ticketId });
   return fetchPage(query, NEWEST_FIRST, filters);
 }
 
