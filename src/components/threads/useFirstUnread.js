@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useCurrentUser } from '../../hooks/useSession';
 
 // Bounds the time to open a thread. With more unread messages, it opens this far back.
-const MAX_PRELOADED_MESSAGE_COUNT = 200;
+const MAX_PRELOADED_MESSAGE_COUNT = 50;
 
 function isUnreadPageMissing(thread, messagesQuery) {
   const { items, hasNextPage, isError, fetchStatus } = messagesQuery;

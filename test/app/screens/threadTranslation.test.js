@@ -82,7 +82,7 @@ test('a thread is translated when it is opened after a change of language', asyn
   await sendManagerMessage();
   await getBody(fixture.resident.client.patch('/account', { language: 'en' }));
 
-  await openReporterThread(fixture.resident);
+  await openReporterThread({ ...fixture.resident, language: 'en' });
 
   expect(await screen.findByText(`[en] ${GERMAN_TEXT}`)).toBeOnTheScreen();
 });
