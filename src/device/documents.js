@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { getDialogResult } from './documentDialog';
 import { convertUriToPath, sanitizeFileName } from './filePaths';
+import { waitForPickerDismissal } from './pickerDismissal';
 
 const DEFAULT_FILE_NAME = 'document';
 const DEFAULT_MIME_TYPE = 'application/octet-stream';
@@ -22,6 +23,7 @@ export async function pickDocument(mimeTypes) {
   const document = await getDialogResult(
     pick({ type: mimeTypes.map(getPickerType) }),
   );
+  await waitForPickerDismissal();
   if (document === null) {
     return null;
   }

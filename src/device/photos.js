@@ -1,6 +1,7 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 import { MAX_PHOTO_EDGE_PIXELS } from '@domelda/domain';
 import { launchImageLibrary } from 'react-native-image-picker';
+import { waitForPickerDismissal } from './pickerDismissal';
 
 const JPEG_MIME_TYPE = 'image/jpeg';
 const JPEG_QUALITY = 80;
@@ -21,6 +22,7 @@ export async function pickPhotos(maxCount) {
       mediaType: 'photo',
       selectionLimit: maxCount,
     });
+  await waitForPickerDismissal();
   if (didCancel) {
     return [];
   }

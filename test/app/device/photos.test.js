@@ -1,4 +1,5 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
+import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { compressPhoto, pickPhotos } from '../../../src/device/photos';
 
@@ -16,6 +17,10 @@ const ASSET = {
   fileSize: 3000,
 };
 const RESIZED_IMAGE = { uri: 'file:///cache/2.jpg', name: '2.jpg', size: 500 };
+
+afterEach(() => {
+  jest.useRealTimers();
+});
 
 describe('pickPhotos', () => {
   test('returns a local file for each asset', async () => {
@@ -44,6 +49,17 @@ describe('pickPhotos', () => {
     launchImageLibrary.mockResolvedValueOnce({ didCancel: true });
 
     expect(await pickPhotos(5)).toEqual([]);
+  });
+
+  test('waits for the dismissal animation on iOS only', async () => {
+    jest.useFakeTimers();
+    launchImageLibrary.mockResolvedValueOnce({ didCancel: true });
+    const handleResult = jest.fn();
+
+    pickPhotos(5).then(handleResult);
+    await jest.advanceTimersByTimeAsync(500);
+
+    expect(handleResult).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
   });
 
   test('rejects with permission_denied when access is denied', async () => {
