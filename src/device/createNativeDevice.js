@@ -30,7 +30,7 @@ export function createNativeDevice({ apiUrl }) {
     network: createNetwork(apiUrl),
     permissions,
     photos,
-    storage: createStorage('app'),
+    storage: createStorage(),
     getPushToken,
     components: {
       CameraView,

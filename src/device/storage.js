@@ -1,7 +1,9 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
-export function createStorage(databaseName) {
-  const database = createAsyncStorage(databaseName);
+const DATABASE_NAME = 'app';
+
+export function createStorage() {
+  const database = createAsyncStorage(DATABASE_NAME);
   return {
     getItem: key => database.getItem(key),
     setItem: (key, text) => database.setItem(key, text),

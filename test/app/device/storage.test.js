@@ -8,7 +8,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 beforeEach(() => createAsyncStorage('app').clear());
 
 test('getItem returns the stored text', async () => {
-  const storage = createStorage('app');
+  const storage = createStorage();
 
   await storage.setItem('draft', 'Heizung <5 Grad 🥶');
 
@@ -16,7 +16,7 @@ test('getItem returns the stored text', async () => {
 });
 
 test('getItem returns null after removeItem', async () => {
-  const storage = createStorage('app');
+  const storage = createStorage();
   await storage.setItem('draft', 'text');
 
   await storage.removeItem('draft');
@@ -24,10 +24,9 @@ test('getItem returns null after removeItem', async () => {
   expect(await storage.getItem('draft')).toBeNull();
 });
 
-test('getAllKeys omits the keys of other databases', async () => {
-  const storage = createStorage('app');
+test('getAllKeys returns the stored keys', async () => {
+  const storage = createStorage();
   await storage.setItem('draft', 'text');
-  await createStorage('other').setItem('flag', 'true');
 
   expect(await storage.getAllKeys()).toEqual(['draft']);
 });
@@ -37,7 +36,7 @@ test('setItem rejects when the disk is full', async () => {
     .spyOn(createAsyncStorage('app'), 'setItem')
     .mockRejectedValueOnce(new Error('SQLITE_FULL'));
 
-  await expect(createStorage('app').setItem('draft', 'text')).rejects.toThrow(
+  await expect(createStorage().setItem('draft', 'text')).rejects.toThrow(
     'SQLITE_FULL',
   );
 });
