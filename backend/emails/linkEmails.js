@@ -6,8 +6,14 @@ import {
   renderEmail,
 } from './emailLayout.js';
 
-export function buildLinkUrl(publicUrl, { kind, token }) {
-  return `${publicUrl}/links/${kind}/${token}`;
+// managerLanguage is the default of an invite, so any other language is the
+// admin's choice. The app preselects it instead of the device's language.
+export function buildLinkUrl(publicUrl, link) {
+  const { kind, token, language, managerLanguage } = link;
+  const url = `${publicUrl}/links/${kind}/${token}`;
+  return kind === 'invite' && language !== managerLanguage
+    ? `${url}?language=${language}`
+    : url;
 }
 
 // `link` is the result of issueLinkToken. Returns the argument of mailer.sendEmail.

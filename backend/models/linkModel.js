@@ -29,7 +29,7 @@ export async function issueLinkToken(database, id) {
     from users join organisations on organisations.id = users.org_id
     where link_tokens.id = ? and expires_at > ? and users.id = link_tokens.user_id
     returning kind, users.email, users.display_name, users.role, users.language,
-      organisations.name as organisation_name`,
+      organisations.name as organisation_name, organisations.manager_language`,
     [hashToken(token), id, new Date()],
   );
   return link && { ...link, token };

@@ -17,11 +17,11 @@ a:hover, a:active { background: #1E40AF; }
 const LOGO_PATH =
   'M33 70.61V51.33L46.12 42.64L59.25 51.33V70.61H50.47V58.39H41.78V70.61ZM75 37.39V70.61H62.78V49.53L60.97 48.3V44.36H57.53V46L50.47 41.33V37.39ZM69.75 58.39H66.22V61.83H69.75ZM69.75 51.33H66.22V54.86H69.75ZM69.75 44.36H66.22V47.89H69.75Z';
 
-// Returns a page, without scripts or other requests, that links to domelda://<kind>/<parameter>.
-export function renderLinkPage({ language, kind, parameter }) {
+// Returns a page, without scripts or other requests, that links to domelda://<kind>/<parameter><query>.
+export function renderLinkPage({ language, kind, parameter, query = '' }) {
   const t = getTextFunction(language, 'account');
   const heading = escapeHtml(t(`${kind}.heading`));
-  const appUrl = `domelda://${kind}/${encodeURIComponent(parameter)}`;
+  const appUrl = `domelda://${kind}/${encodeURIComponent(parameter)}${query}`;
   return `<!doctype html>
 <html lang="${language}" dir="${isRightToLeftLanguage(language) ? 'rtl' : 'ltr'}">
 <head>

@@ -3,8 +3,8 @@ import { useCallback, useEffect, useRef } from 'react';
 import { useDevice } from '../hooks/useDevice';
 import { consumeRestartFlag } from '../stores/languageStore';
 
-// Tokens and ids are URL-safe, so the path ends at the first other character.
-const LINK_PATTERN = /^domelda:\/\/([\w/-]+)/;
+// Tokens, ids and language codes are URL-safe, so any other character ends the path.
+const LINK_PATTERN = /^domelda:\/\/([\w/?=-]+)/;
 
 const LINKING_CONFIG = {
   screens: {

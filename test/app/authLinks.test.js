@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeDevice } from '../fakes/fakeDevice';
 import {
   inviteUser,
@@ -28,9 +28,12 @@ import {
 } from './support/renderApp';
 import { server } from './support/server';
 
-function launchWithLink(path) {
+function launchWithLink(path, deviceOptions) {
   return renderApp({
-    device: createFakeDevice({ initialUrl: `domelda://${path}` }),
+    device: createFakeDevice({
+      initialUrl: `domelda://${path}`,
+      ...deviceOptions,
+    }),
   });
 }
 
@@ -59,6 +62,30 @@ describe('an invite link', () => {
     await submitInvite(randomUUID());
 
     expect(await screen.findByLabelText('Impostazioni')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ["the device's language, also one without screen texts", 'ro-RO', ''],
+    [
+      "the admin's choice instead of the device's language",
+      'de-DE',
+      '?language=ro',
+    ],
+    [
+      "the device's language instead of an unknown one",
+      'ro-RO',
+      '?language=xx',
+    ],
+  ])('defaults to %s', async (description, languageTag, query) => {
+    launchWithLink(`invite/${await createInviteToken()}${query}`, {
+      languageTags: [languageTag],
+    });
+    await screen.findByLabelText('Language, Română');
+
+    await submitInvite(randomUUID());
+
+    fireEvent.press(await screen.findByLabelText('Settings'));
+    expect(await screen.findByText('Română')).toBeOnTheScreen();
   });
 
   test('refuses a short password', async () => {

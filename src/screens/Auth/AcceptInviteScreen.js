@@ -1,4 +1,8 @@
-import { acceptInviteSchema, PASSWORD_LENGTH } from '@domelda/domain';
+import {
+  acceptInviteSchema,
+  ENGINE_LANGUAGES,
+  PASSWORD_LENGTH,
+} from '@domelda/domain';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import AccountSwitchGuard from '../../components/auth/AccountSwitchGuard';
@@ -18,7 +22,8 @@ import {
   useLanguageStore,
 } from '../../stores/languageStore';
 
-const InviteForm = ({ token }) => {
+// inviteLanguage is set when the admin chose a language for the invited user.
+const InviteForm = ({ token, inviteLanguage }) => {
   const { t } = useTranslation('auth');
   const { language } = useLanguageStore();
   const acceptInvite = useAcceptInvite();
@@ -30,6 +35,12 @@ const InviteForm = ({ token }) => {
   });
 
   useExitOnSuccess(acceptInvite);
+
+  useEffect(() => {
+    if (ENGINE_LANGUAGES.includes(inviteLanguage)) {
+      displayLanguage(inviteLanguage);
+    }
+  }, [inviteLanguage]);
 
   if (form.submitError?.code === 'invalid_link') {
     return <ExpiredLink message={t('invite.expired')} />;
@@ -64,7 +75,10 @@ const AcceptInviteScreen = ({ navigation, route }) => {
 
   return (
     <AccountSwitchGuard>
-      <InviteForm token={route.params.token} />
+      <InviteForm
+        token={route.params.token}
+        inviteLanguage={route.params.language}
+      />
     </AccountSwitchGuard>
   );
 };
