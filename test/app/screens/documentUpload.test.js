@@ -10,7 +10,7 @@ import { createDocument } from '../../helpers/mediaFixtures';
 import { failRequests, restoreRequests } from '../support/failRequests';
 import { fillField, pressButton } from '../support/formActions';
 import { server } from '../support/server';
-import { openScreen } from './support/documentActions';
+import { isSwitchOn, openScreen } from './support/documentActions';
 
 async function createManagerFixture() {
   const fixture = await createResidentFixture(server);
@@ -117,7 +117,7 @@ test('"Owners only" turns on for a unit that has an owner', async () => {
       /the owners of Lindenweg 4 · 3\.1\. Tenants will not see it/,
     ),
   ).toBeOnTheScreen();
-  expect(screen.getByLabelText('Owners only')).toBeChecked();
+  expect(isSwitchOn('Owners only')).toBe(true);
 });
 
 test('"Owners only" stays on when the manager set it before the scope', async () => {

@@ -24,7 +24,7 @@ import {
   openConfirmationStep,
 } from '../support/requestActions';
 import { server } from '../support/server';
-import { openScreen, pressTab } from './support/documentActions';
+import { isSwitchOn, openScreen, pressTab } from './support/documentActions';
 
 function waitForAccount(user, expectedFields) {
   return waitFor(async () => {
@@ -103,9 +103,7 @@ test('a notification switch reverts when the save fails', async () => {
   fireEvent.press(await screen.findByText('Push notifications'));
 
   await screen.findByText(/cannot be reached/);
-  await waitFor(() =>
-    expect(screen.getByLabelText('Push notifications')).toBeChecked(),
-  );
+  await waitFor(() => expect(isSwitchOn('Push notifications')).toBe(true));
 });
 
 test('a refused permission request offers the system settings', async () => {

@@ -24,3 +24,9 @@ export async function openPdf(title) {
   fireEvent.press(await screen.findByText(title));
   return screen.findByTestId('pdf-view');
 }
+
+// toBeChecked() does not recognise Android's native switch, whose prop is `on`.
+export function isSwitchOn(label) {
+  const { on, value } = screen.getByLabelText(label).props;
+  return on ?? value;
+}
