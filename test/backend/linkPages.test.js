@@ -62,6 +62,12 @@ for (const [acceptLanguage, expectedText] of [
   });
 }
 
+test('the invite page drops a language that the engine does not have', async () => {
+  const response = await client.get('/links/invite/abc', { language: 'xx' });
+
+  assert.match(response.text, /href="domelda:\/\/invite\/abc"/);
+});
+
 test('markup in the path does not become markup in the page', async () => {
   const response = await client.get(
     `/links/invite/${encodeURIComponent('"><b>bold</b>')}`,

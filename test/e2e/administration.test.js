@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { listSentEmails } from '../helpers/accountFixtures.js';
+import { inviteUser, listSentEmails } from '../helpers/accountFixtures.js';
 import {
   createOrganisation,
   createProperty,
@@ -20,7 +20,7 @@ async function openProperties(admin) {
 // Chromium cannot follow a domelda:// link, so the driver opens the button's target.
 async function followInviteLink(app, emailAddress) {
   const [email] = await listSentEmails(server, emailAddress);
-  const [linkPath] = email.text.match(/\/links\/invite\/\w+/);
+  const [linkPath] = email.text.match(/\/links\/invite\/\S+/);
   await app.page.goto(server.url + linkPath);
   await app.openLink(await app.page.getByRole('link').getAttribute('href'));
 }
@@ -69,4 +69,15 @@ test('acceptance check 2: an invited resident lands on their empty home screen',
 
   await assertVisible(residentApp.getByText('Lindenweg 4 · 3.1'));
   await assertVisible(residentApp.getByKey('requests:home.noTickets'));
+});
+
+test('an invite opens in the language that the admin chose', async () => {
+  const { admin } = await createOrganisation(server);
+  const { email } = await inviteUser(admin, { language: 'pl' });
+  const app = await openApp({ language: 'en' });
+
+  await followInviteLink(app, email);
+
+  app.setLanguage('pl');
+  await assertVisible(app.getByKey('auth:invite.title'));
 });

@@ -3,7 +3,7 @@ let launchPath = '/';
 // The page /invite/<token> stands for domelda://invite/<token>. The path is reset, so that a
 // reload does not follow the link again.
 export function consumeLaunchPath() {
-  launchPath = window.location.pathname;
+  launchPath = window.location.pathname + window.location.search;
   window.history.replaceState(null, '', '/');
 }
 
