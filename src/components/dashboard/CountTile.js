@@ -7,7 +7,9 @@ import Card from '../common/Card';
 import Row from '../common/Row';
 
 const CountTile = ({ label, count, icon, tone, style, onPress }) => {
-  const { t } = useTranslation('dashboard');
+  const { t, i18n } = useTranslation('dashboard');
+  // textTransform ignores the app's language: Turkish "i" must become "İ".
+  const upperCaseLabel = label.toLocaleUpperCase(i18n.language);
 
   return (
     <Card
@@ -21,7 +23,7 @@ const CountTile = ({ label, count, icon, tone, style, onPress }) => {
         color={COLORS.textSecondary}
         style={styles.label}
       >
-        {label}
+        {upperCaseLabel}
       </AppText>
       <Row isSpread>
         <AppText variant="display">{count}</AppText>
@@ -40,5 +42,5 @@ const styles = StyleSheet.create({
     paddingVertical: 14,
     borderRadius: RADII.control,
   },
-  label: { marginEnd: -SPACING.sm, textTransform: 'uppercase' },
+  label: { marginEnd: -SPACING.sm },
 });

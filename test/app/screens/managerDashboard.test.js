@@ -143,3 +143,12 @@ test('the chart shows the properties after the sixth on request', async () => {
 
   expect(screen.getAllByTestId('property-bar')).toHaveLength(8);
 });
+
+test('a count tile uses the capital letters of the language', async () => {
+  await createPropertyTicket(fixture, 'Broken lift');
+  const manager = await createManager(fixture.organisation, { language: 'tr' });
+
+  await renderSignedInApp(manager);
+
+  expect(await screen.findByText('YENİ')).toBeOnTheScreen();
+});
