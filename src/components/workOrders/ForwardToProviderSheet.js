@@ -7,11 +7,13 @@ import { useProvider } from '../../hooks/useProviders';
 import { useCreateWorkOrder } from '../../hooks/useWorkOrders';
 import FormSheet from '../common/FormSheet';
 import FormTextField from '../common/FormTextField';
+import PickerField from '../common/PickerField';
 import SegmentedChoice from '../common/SegmentedChoice';
 import DueDateField from './DueDateField';
 import NoteShortcuts from './NoteShortcuts';
-import ProviderField from './ProviderField';
+import ProviderPickerSheet from './ProviderPickerSheet';
 import ProviderPreview from './ProviderPreview';
+import { formatProviderDetail } from './workOrderTexts';
 
 const DEFAULT_VALUES = {
   providerId: null,
@@ -31,6 +33,7 @@ const ForwardToProviderSheet = ({
   const { mutateAsync: createWorkOrder } = useCreateWorkOrder();
   const initialProvider = useProvider(initialValues?.providerId).data;
   const [selectedProvider, setSelectedProvider] = useState(null);
+  const [isPicking, setIsPicking] = useState(false);
   const provider = selectedProvider ?? initialProvider;
   const form = useForm({
     schema: createWorkOrderSchema,
@@ -57,6 +60,19 @@ const ForwardToProviderSheet = ({
     navigation.navigate('Providers');
   };
 
+  // The picker replaces the form's Modal, because iOS cannot dismiss two nested
+  // ones at once, as handleOpenDirectory would.
+  if (isPicking) {
+    return (
+      <ProviderPickerSheet
+        selectedId={provider?.id}
+        onSelect={handleSelectProvider}
+        onOpenDirectory={note ? undefined : handleOpenDirectory}
+        onClose={() => setIsPicking(false)}
+      />
+    );
+  }
+
   return (
     <FormSheet
       title={t('forward.title')}
@@ -64,11 +80,12 @@ const ForwardToProviderSheet = ({
       submitLabel={t(`forward.submit.${kind}`)}
       onClose={onClose}
     >
-      <ProviderField
-        provider={provider}
+      <PickerField
+        label={t('common:partyType.provider')}
+        valueText={provider?.companyName}
+        detail={provider && formatProviderDetail(provider)}
         error={form.getFieldError('providerId')}
-        onSelect={handleSelectProvider}
-        onOpenDirectory={note ? undefined : handleOpenDirectory}
+        onPress={() => setIsPicking(true)}
       />
       <SegmentedChoice
         options={[

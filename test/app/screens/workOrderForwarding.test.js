@@ -141,6 +141,27 @@ test('an empty directory tells a manager to ask an admin', async () => {
   ).toBeOnTheScreen();
 });
 
+test('an empty directory leads an admin to the providers', async () => {
+  await openForwardSheet(await createTicketFixture(server));
+  await openProviderPicker();
+
+  await pressWorkOrderButton('provider.empty.action');
+
+  expect(
+    await screen.findByText(getText('admin:providers.addFirst')),
+  ).toBeOnTheScreen();
+});
+
+test('the note is kept while a provider is picked', async () => {
+  const { manager, ticket, provider } = await createForwardingFixture();
+  await openForwardSheet({ manager, ticket });
+  await fillField(getWorkOrderText('note.label'), NOTE);
+
+  await selectProvider(provider);
+
+  expect(await screen.findByDisplayValue(NOTE)).toBeOnTheScreen();
+});
+
 test('the description shortcut appends the text in the manager language', async () => {
   const { manager, ticket } = await createForwardingFixture();
   await openForwardSheet({ manager, ticket });
