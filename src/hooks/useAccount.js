@@ -6,7 +6,7 @@ import {
   updateAccount,
 } from '../services/api/accountApi';
 import { replaceQueryData } from '../services/cache/cacheUpdates';
-import { queryKeys } from '../services/cache/queryKeys';
+import { queryKeys, TICKET_ACTIVITY_KEYS } from '../services/cache/queryKeys';
 import { useApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
 import { useAppServices } from './useServices';
@@ -22,7 +22,8 @@ export function useLanguages() {
 export function useUpdateAccount() {
   const { queryClient } = useAppServices();
   return useApiMutation(updateAccount, {
-    staleKeys: [queryKeys.users.all],
+    // Tickets and threads show the name of their assignee and authors.
+    staleKeys: [queryKeys.users.all, ...TICKET_ACTIVITY_KEYS],
     onSuccess: user => replaceQueryData(queryClient, queryKeys.account, user),
   });
 }

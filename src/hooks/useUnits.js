@@ -16,6 +16,7 @@ const MUTATION_OPTIONS = {
     queryKeys.properties.all,
     queryKeys.users.all,
     queryKeys.tickets.all,
+    queryKeys.dashboard,
   ],
 };
 
