@@ -12,6 +12,7 @@ export * from './schemas/threadSchemas.js';
 export * from './schemas/ticketSchemas.js';
 export * from './schemas/validateInput.js';
 export * from './schemas/workOrderSchemas.js';
+export * from './searchText.js';
 export * from './socketEvents.js';
 export * from './text.js';
 export * from './ticketStatus.js';

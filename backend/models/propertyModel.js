@@ -1,9 +1,6 @@
+import { buildSearchText } from '@domelda/domain';
 import { fetchPage } from '../database/pagination.js';
-import {
-  buildSearchText,
-  buildSortKey,
-  filterBySearch,
-} from '../database/search.js';
+import { buildSortKey, filterBySearch } from '../database/search.js';
 import { NAME_ORDER, selectDirectoryRows } from './directoryModel.js';
 
 const UNIT_COUNT_SQL = `(

@@ -1,10 +1,7 @@
+import { buildSearchText } from '@domelda/domain';
 import { filterByValues } from '../database/filters.js';
 import { fetchPage } from '../database/pagination.js';
-import {
-  buildSearchText,
-  buildSortKey,
-  filterBySearch,
-} from '../database/search.js';
+import { buildSortKey, filterBySearch } from '../database/search.js';
 import { NAME_ORDER, selectDirectoryRows } from './directoryModel.js';
 import { PROVIDER_ACCOUNT_LANGUAGE_SQL } from './threadReaderModel.js';
 

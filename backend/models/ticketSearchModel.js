@@ -1,4 +1,4 @@
-import { buildSearchText } from '../database/search.js';
+import { buildSearchText } from '@domelda/domain';
 
 const BATCH_SIZE = 1000;
 

@@ -1,10 +1,7 @@
+import { buildSearchText } from '@domelda/domain';
 import { filterByValues } from '../database/filters.js';
 import { fetchPage } from '../database/pagination.js';
-import {
-  buildSearchText,
-  buildSortKey,
-  filterBySearch,
-} from '../database/search.js';
+import { buildSortKey, filterBySearch } from '../database/search.js';
 import { lockDirectoryRow, selectDirectoryRows } from './directoryModel.js';
 import { PROPERTY_NAME_SEARCH_TEXT_SQL } from './propertyModel.js';
 

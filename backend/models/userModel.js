@@ -1,11 +1,8 @@
+import { buildSearchText } from '@domelda/domain';
 import { isUniqueViolation } from '../database/databaseErrors.js';
 import { filterByValues } from '../database/filters.js';
 import { fetchPage } from '../database/pagination.js';
-import {
-  buildSearchText,
-  buildSortKey,
-  filterBySearch,
-} from '../database/search.js';
+import { buildSortKey, filterBySearch } from '../database/search.js';
 import { HttpError } from '../utils/HttpError.js';
 import { NAME_ORDER, selectDirectoryRows } from './directoryModel.js';
 import { findOrganisation } from './organisationModel.js';

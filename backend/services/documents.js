@@ -1,4 +1,4 @@
-import { buildSearchText } from '../database/search.js';
+import { buildSearchText } from '@domelda/domain';
 import { lockDirectoryRow } from '../models/directoryModel.js';
 import {
   deleteVisibleDocument,

@@ -1,14 +1,9 @@
-function foldText(text) {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '');
-}
+import { buildSearchText } from '@domelda/domain';
 
 // True if `texts` contain every word of `search`, ignoring case and accents.
 export function matchesSearch(texts, search) {
-  const searchableText = foldText(texts.join(' '));
-  return foldText(search)
+  const searchableText = buildSearchText(...texts);
+  return buildSearchText(search)
     .split(' ')
     .every(word => searchableText.includes(word));
 }

@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { buildSearchText } from '@domelda/domain';
 import { hash } from '@node-rs/argon2';
-import {
-  buildSearchText,
-  buildSortKey,
-} from '../../backend/database/search.js';
+import { buildSortKey } from '../../backend/database/search.js';
 import { insertSession } from '../../backend/models/sessionModel.js';
 import { createApiClient } from './apiClient.js';
 
