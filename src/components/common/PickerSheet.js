@@ -38,6 +38,7 @@ const PickerSheet = ({
     <BottomSheet isFullHeight title={title} onClose={onClose}>
       <SearchField onSearch={onSearch} />
       <PagedList
+        testID="picker-list"
         query={query}
         search={search}
         leadingItems={search ? [] : fixedOptions}

@@ -66,6 +66,23 @@ test('refuses a duplicate unit label and keeps it', async () => {
   expect(screen.getByLabelText('Label')).toHaveDisplayValue('eg links');
 });
 
+test('the property lists a unit’s corrected label and type', async () => {
+  const { organisation, admin, property } = await createPropertyFixture();
+  await createUnit(organisation, property);
+  await openFromMoreTab(admin, 'Properties', 'Lindenweg 4', '3.1');
+
+  await pressMenuAction('Edit');
+  await fillField('Label', 'EG links');
+  fireEvent.press(screen.getByRole('radio', { name: 'Condominium' }));
+  await pressButton('Save');
+  await screen.findByText('Unit EG links');
+  await pressButton('Back');
+
+  expect(
+    await screen.findByRole('button', { name: 'EG links' }),
+  ).toHaveTextContent(/Condominium/);
+});
+
 test('deletes a unit after a confirmation', async () => {
   const { organisation, admin, property } = await createPropertyFixture();
   await createUnit(organisation, property);
@@ -75,6 +92,16 @@ test('deletes a unit after a confirmation', async () => {
   await confirmAction('Delete');
 
   expect(await screen.findByText('No units yet')).toBeOnTheScreen();
+});
+
+test('deletes a property after a confirmation', async () => {
+  const { admin } = await createPropertyFixture();
+  await openFromMoreTab(admin, 'Properties', 'Lindenweg 4');
+
+  await pressMenuAction('Delete');
+  await confirmAction('Delete');
+
+  expect(await screen.findByText('No properties yet')).toBeOnTheScreen();
 });
 
 test('gives the reason why a property cannot be deleted', async () => {

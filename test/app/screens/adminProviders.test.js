@@ -30,6 +30,33 @@ test('creates a provider with comma-separated trades', async () => {
   ]);
 });
 
+test('the list shows a provider’s corrected trades', async () => {
+  const organisation = await createEnglishOrganisation();
+  await createProvider(organisation);
+  await openFromMoreTab(organisation.admin, 'Providers', 'Nowak Sanitär');
+
+  await pressMenuAction('Edit');
+  await fillField('Trades (optional)', 'Plumbing, Roofing');
+  await pressButton('Save');
+  await screen.findByText('Plumbing · Roofing');
+  await pressButton('Back');
+
+  expect(
+    await screen.findByRole('button', { name: 'Plumbing · Roofing' }),
+  ).toBeOnTheScreen();
+});
+
+test('deletes a provider after a confirmation', async () => {
+  const organisation = await createEnglishOrganisation();
+  await createProvider(organisation);
+  await openFromMoreTab(organisation.admin, 'Providers', 'Nowak Sanitär');
+
+  await pressMenuAction('Delete');
+  await confirmAction('Delete');
+
+  expect(await screen.findByText('No providers yet')).toBeOnTheScreen();
+});
+
 test('any manager calls or e-mails a provider with a tap', async () => {
   const organisation = await createEnglishOrganisation();
   const manager = await createManager(organisation);

@@ -3,6 +3,7 @@ import { getItems } from '../../helpers/apiClient';
 import {
   createWorkOrderFixture,
   getWorkOrder,
+  updateWorkOrder,
 } from '../../helpers/ticketFixtures';
 import { getText } from '../support/renderApp';
 import { server } from '../support/server';
@@ -42,6 +43,18 @@ test('a manager records that the provider has accepted', async () => {
 
   expect(
     await screen.findByText(getText('workOrderStatus.accepted')),
+  ).toBeOnTheScreen();
+});
+
+test('a manager records that the provider has finished', async () => {
+  const { manager, workOrder } = await createWorkOrderFixture(server);
+  await updateWorkOrder(manager, workOrder.id, { status: 'accepted' });
+  await selectAction({ manager, workOrder }, 'manage.done');
+
+  await pressWorkOrderButton('complete.confirm');
+
+  expect(
+    await screen.findByText(getText('workOrderStatus.done')),
   ).toBeOnTheScreen();
 });
 
