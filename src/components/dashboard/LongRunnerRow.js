@@ -8,6 +8,7 @@ import Chip from '../common/Chip';
 import Row from '../common/Row';
 import Touchable from '../common/Touchable';
 import { formatAssignee } from '../tickets/ticketLabels';
+import TicketTitle from '../tickets/TicketTitle';
 
 const LongRunnerRow = ({ ticket, onPress }) => {
   const { t } = useTranslation('dashboard');
@@ -21,7 +22,7 @@ const LongRunnerRow = ({ ticket, onPress }) => {
     <Touchable testID="long-runner" style={styles.row} onPress={onPress}>
       <Row>
         <View style={styles.texts}>
-          <AppText variant="label">{ticket.title}</AppText>
+          <TicketTitle ticket={ticket} variant="label" />
           <AppText variant="caption" color={COLORS.textSecondary}>
             {joinParts(formatLocation(ticket), formatAssignee(ticket))}
           </AppText>

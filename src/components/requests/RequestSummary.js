@@ -16,6 +16,7 @@ import Row from '../common/Row';
 import TicketStatusChip from '../common/TicketStatusChip';
 import PhotoGrid from '../photos/PhotoGrid';
 import TranslatedText from '../threads/TranslatedText';
+import TicketTitle from '../tickets/TicketTitle';
 import { getAssigneeText } from './assigneeText';
 import { findStatusAction } from './statusActions';
 
@@ -52,9 +53,7 @@ const RequestSummary = ({ ticket, onStatusAction }) => {
           )}
         </AppText>
       </Row>
-      {!isTitleShownElsewhere(ticket) && (
-        <AppText variant="title">{ticket.title}</AppText>
-      )}
+      {!isTitleShownElsewhere(ticket) && <TicketTitle ticket={ticket} />}
       <TranslatedText
         source={{
           ...ticket,

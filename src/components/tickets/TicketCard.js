@@ -15,6 +15,7 @@ import TicketStatusChip from '../common/TicketStatusChip';
 import { getAssigneeText } from '../requests/assigneeText';
 import LongRunnerChip from './LongRunnerChip';
 import { formatAssignee } from './ticketLabels';
+import TicketTitle from './TicketTitle';
 
 const TicketCard = ({ ticket, onPress }) => {
   const { role, units, organisation } = useCurrentUser();
@@ -37,7 +38,7 @@ const TicketCard = ({ ticket, onPress }) => {
           )}
         </AppText>
       </Row>
-      <AppText variant="title">{ticket.title}</AppText>
+      <TicketTitle ticket={ticket} />
       {(isManager || units.length > 1) && (
         <IconRow icon="home-outline">{formatLocation(ticket)}</IconRow>
       )}

@@ -7,7 +7,6 @@ import {
   formatTicketNumber,
   joinParts,
 } from '../../utils/formatters';
-import AppText from '../common/AppText';
 import QueryFallback from '../common/QueryFallback';
 import Screen from '../common/Screen';
 import TicketStatusChip from '../common/TicketStatusChip';
@@ -18,6 +17,7 @@ import ManagerWorkOrders from '../workOrders/ManagerWorkOrders';
 import TicketHistory from './TicketHistory';
 import TicketSheets from './TicketSheets';
 import TicketSummary from './TicketSummary';
+import TicketTitle from './TicketTitle';
 
 // A ticket without a reporter opens on its internal notes.
 function getDefaultThreadId(ticket, threads) {
@@ -92,9 +92,12 @@ const TicketDetail = ({ ticket, initialThreadId, onRefresh }) => {
         collapsedSummary={
           <>
             <TicketStatusChip status={ticket.status} />
-            <AppText variant="label" numberOfLines={1} style={styles.title}>
-              {ticket.title}
-            </AppText>
+            <TicketTitle
+              ticket={ticket}
+              variant="label"
+              numberOfLines={1}
+              style={styles.title}
+            />
           </>
         }
       >

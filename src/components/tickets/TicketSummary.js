@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TICKET_STATUS_TONES } from '../../constants/appearance';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import IconRow from '../common/IconRow';
@@ -13,6 +12,7 @@ import TranslatedText from '../threads/TranslatedText';
 import ReporterRow from './ReporterRow';
 import TicketControl from './TicketControl';
 import { formatAssignee } from './ticketLabels';
+import TicketTitle from './TicketTitle';
 
 // A longer description takes the card's full width, with the photos under it.
 const MAX_SHORT_TEXT_LENGTH = 100;
@@ -28,9 +28,7 @@ const TicketSummary = ({ ticket, threadId, onOpenSheet }) => {
 
   return (
     <Card>
-      <AppText role="heading" variant="title">
-        {ticket.title}
-      </AppText>
+      <TicketTitle ticket={ticket} role="heading" />
       <Row style={styles.content}>
         <View style={isTextShort ? styles.shortText : styles.longText}>
           <TranslatedText

@@ -14,6 +14,11 @@ export function formatAssignee({ assigneeId, assigneeName }) {
   return assigneeId ? formatUserName(assigneeName) : i18n.t('unassigned');
 }
 
+// `title` is the original until its translation exists.
+export function getTitleLanguage({ title, originalTitle, titleLang }, reader) {
+  return title === originalTitle ? titleLang : reader.readingLanguage;
+}
+
 export function listCategoryOptions() {
   return TICKET_CATEGORIES.map(category => ({
     value: category,

@@ -13,12 +13,15 @@ import ThreadLayout from '../../components/threads/ThreadLayout';
 import ThreadView from '../../components/threads/ThreadView';
 import QueuedTicketView from '../../components/tickets/QueuedTicketView';
 import TicketHistory from '../../components/tickets/TicketHistory';
+import { getTitleLanguage } from '../../components/tickets/ticketLabels';
 import { useQueuedTicket } from '../../hooks/useOfflineQueue';
+import { useCurrentUser } from '../../hooks/useSession';
 import { useTicket, useTicketRoom } from '../../hooks/useTickets';
 
 const TicketScreen = ({ route }) => {
   const { ticketId } = route.params;
   const { t } = useTranslation('requests');
+  const currentUser = useCurrentUser();
   const queuedEntry = useQueuedTicket(ticketId);
   const ticketQuery = useTicket(ticketId);
   const [statusAction, setStatusAction] = useState(null);
@@ -61,6 +64,7 @@ const TicketScreen = ({ route }) => {
   return (
     <Screen
       title={ticket.title}
+      titleLanguage={getTitleLanguage(ticket, currentUser)}
       subtitle={t(`common:ticketStatus.${ticket.status}`)}
       actions={[historyAction]}
       hasBottomInset={false}

@@ -104,3 +104,13 @@ test('a description that a manager wrote is shown translated', async () => {
 
   expect(await screen.findByText(`[en] ${originalText}`)).toBeOnTheScreen();
 });
+
+test('a Persian title is right to left on English screens', async () => {
+  const title = 'چراغ زیرزمین خراب است';
+  await getBody(resident.client.patch('/account', { language: 'fa' }));
+  await createTicket(resident, { title, originalText: title });
+
+  await renderSignedInApp(resident);
+
+  expect(await screen.findByText(title)).toHaveStyle({ direction: 'rtl' });
+});
