@@ -21,6 +21,7 @@ import {
   getLanguageName,
   getNativeLanguageName,
 } from '../../src/utils/languageNames';
+import { matchesSearch } from '../../src/utils/search';
 
 // Timestamps have no offset, so they are in the local time zone.
 const NOW = new Date('2027-01-15T00:30:00');
@@ -189,3 +190,10 @@ describe('error texts', () => {
     );
   });
 });
+
+test.each(['strasse', 'TÜR', 'tur'])(
+  'matchesSearch finds %s as the server does',
+  search => {
+    expect(matchesSearch(['Haustür Lange Straße'], search)).toBe(true);
+  },
+);

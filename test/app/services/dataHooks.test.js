@@ -1,4 +1,5 @@
-import { useCounts } from '../../../src/hooks/useAccount';
+import { waitFor } from '@testing-library/react-native';
+import { useCounts, useUpdateAccount } from '../../../src/hooks/useAccount';
 import { useCreateDocument } from '../../../src/hooks/useDocuments';
 import { useQueuedTickets } from '../../../src/hooks/useOfflineQueue';
 import {
@@ -16,7 +17,11 @@ import {
   createOrganisation,
   createResidentFixture,
 } from '../../helpers/directoryFixtures';
-import { createTicketFixture } from '../../helpers/ticketFixtures';
+import { waitForJobs } from '../../helpers/jobs';
+import {
+  createTicketFixture,
+  updateTicket,
+} from '../../helpers/ticketFixtures';
 import { waitUntil } from '../../helpers/waitUntil';
 import { failRequests, restoreRequests } from '../support/failRequests';
 import { server } from '../support/server';
@@ -183,4 +188,21 @@ test('a sent ticket moves from the queue into the list, even if the list cannot 
   await waitUntil(() => result.current.items.length === 1);
 
   expect(rowCounts.join('')).toMatch(/^0+1+$/);
+});
+
+test('a manager’s new name appears in the mounted ticket list', async () => {
+  const { manager, ticket } = await createTicketFixture(server);
+  await updateTicket(manager, ticket.id, { assigneeId: manager.id });
+  await waitForJobs(server);
+  await startSignedIn(manager);
+  const { result } = renderDataHook(() => ({
+    assigneeName: useTickets().items[0]?.assigneeName,
+    updateAccount: useUpdateAccount(),
+  }));
+  await waitUntil(() => result.current.assigneeName);
+  await waitForIdleQueries();
+
+  await result.current.updateAccount.mutateAsync({ displayName: 'Anna Berg' });
+
+  await waitFor(() => expect(result.current.assigneeName).toBe('Anna Berg'));
 });
