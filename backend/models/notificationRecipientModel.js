@@ -15,10 +15,10 @@ export async function findUserRecipient(database, userId) {
   return recipient;
 }
 
-// Returns undefined for an inactive provider.
+// Includes an inactive provider, which must still learn that its order is cancelled.
 export function findProviderRecipient(database, providerId) {
   return database('providers')
-    .where({ id: providerId, active: true })
+    .where({ id: providerId })
     .first('email', 'language', 'language as readingLanguage');
 }
 

@@ -1,8 +1,9 @@
 // The language of the first active user of `providers` who has signed in.
-// Null means that the provider has no account and is reached by e-mail.
+// Null means that the provider has no account, or is inactive, and is reached by e-mail.
 export const PROVIDER_ACCOUNT_LANGUAGE_SQL = `(
   select accounts.language from users as accounts
-  where accounts.provider_id = providers.id and accounts.active and accounts.joined_at is not null
+  where accounts.provider_id = providers.id and providers.active
+    and accounts.active and accounts.joined_at is not null
   order by accounts.joined_at limit 1)`;
 
 const THREAD_READERS_SQL = `

@@ -75,9 +75,6 @@ async function deliverProviderEmail(context, recipient, notification) {
 export async function sendProviderEmail(context, { event, providerId }, job) {
   const { database } = context;
   const recipient = await findProviderRecipient(database, providerId);
-  if (!recipient) {
-    return;
-  }
   const notification = await loadNotification(database, event, recipient);
   await deliverWhenTranslated(context, job, notification, translated =>
     deliverProviderEmail(context, recipient, translated),

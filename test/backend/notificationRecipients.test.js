@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { getBody } from '../helpers/apiClient.js';
 import { createProviderUser } from '../helpers/directoryFixtures.js';
@@ -159,7 +160,7 @@ test('a deactivated user is not notified', async () => {
   assertRecipients(sent, []);
 });
 
-test('a user of a deactivated provider is not notified', async () => {
+test('a message to a deactivated provider goes to its address, not to its users', async () => {
   const { manager, provider, workOrder } =
     await createNotificationFixture(server);
   await getBody(
@@ -170,5 +171,8 @@ test('a user of a deactivated provider is not notified', async () => {
     sendMessage(manager, workOrder.threadId, 'OK'),
   );
 
-  assertRecipients(sent, []);
+  assert.deepEqual(
+    [...sent.emails, ...sent.pushes].map(({ to }) => to),
+    [provider.email],
+  );
 });

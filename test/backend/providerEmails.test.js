@@ -164,6 +164,23 @@ test('a cancellation is e-mailed', async () => {
   );
 });
 
+test('a cancellation reaches a provider that was deactivated before it', async () => {
+  const fixture = await createProviderFixture();
+  const { manager, provider } = fixture;
+  const workOrder = await sendOrder(fixture);
+  await getBody(
+    manager.client.patch(`/providers/${provider.id}`, { active: false }),
+  );
+
+  await updateWorkOrder(manager, workOrder.id, { status: 'cancelled' });
+  await deliverNotifications(server);
+
+  assert.match(
+    listReceivedEmails(provider).at(-1).subject,
+    /^Zlecenie anulowane/,
+  );
+});
+
 test('an order that is sent after its cancellation says so', async () => {
   const { manager, provider, workOrder } = await createRefusedOrderFixture();
   await updateWorkOrder(manager, workOrder.id, { status: 'cancelled' });
