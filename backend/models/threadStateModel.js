@@ -20,8 +20,9 @@ const MARK_ANSWERED_SQL = `
   where id = :threadId and needs_reply_since is not null`;
 
 const MARK_READ_SQL = `
-  insert into thread_reads (thread_id, user_id, user_role, read_sequence_number, unread_count)
-  select id, :userId, :userRole, least(:sequenceNumber, last_sequence_number), (
+  insert into thread_reads
+    (thread_id, last_message_at, user_id, user_role, read_sequence_number, unread_count)
+  select id, last_activity_at, :userId, :userRole, least(:sequenceNumber, last_sequence_number), (
       select count(*) from messages
       where thread_id = threads.id and sequence_number > :sequenceNumber and author_id <> :userId)
   from threads where id = :threadId

@@ -1,22 +1,30 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { getBody, getItemIds } from '../helpers/apiClient.js';
-import { createResidentFixture } from '../helpers/directoryFixtures.js';
+import {
+  createManager,
+  createResidentFixture,
+} from '../helpers/directoryFixtures.js';
 import { startTestServer } from '../helpers/testServer.js';
-import { createTicket, sendMessage } from '../helpers/ticketFixtures.js';
+import {
+  createTicket,
+  markThreadRead,
+  sendMessage,
+} from '../helpers/ticketFixtures.js';
 
 const server = await startTestServer();
 after(server.stopServer);
 
 async function createUnreadThreads(threadCount) {
-  const { manager, resident } = await createResidentFixture(server);
+  const { organisation, manager, resident } =
+    await createResidentFixture(server);
   const threadIds = [];
   while (threadIds.length < threadCount) {
     const { threadId } = await createTicket(resident);
     await sendMessage(resident, threadId, '?');
     threadIds.push(threadId);
   }
-  return { manager, threadIds };
+  return { organisation, manager, threadIds };
 }
 
 function requestUnreadThreads(manager, query) {
@@ -34,6 +42,21 @@ test('the cursor of the unread filter leads to the older threads', async () => {
   );
 
   assert.deepEqual(ids, [threadIds[1], threadIds[0]]);
+});
+
+test('a manager who joined later can page through partly read threads', async () => {
+  const { organisation, threadIds } = await createUnreadThreads(2);
+  const colleague = await createManager(organisation);
+  await Promise.all(threadIds.map(id => markThreadRead(colleague, id, 0)));
+  const { nextCursor } = await getBody(
+    requestUnreadThreads(colleague, { limit: 1 }),
+  );
+
+  const ids = await getItemIds(
+    requestUnreadThreads(colleague, { cursor: nextCursor }),
+  );
+
+  assert.deepEqual(ids, [threadIds[0]]);
 });
 
 test("the reader's own message moves an unread thread to the top", async () => {
