@@ -4,33 +4,24 @@ import BottomSheet from './BottomSheet';
 import ListRow from './ListRow';
 
 // Calls onClose before an action's onPress, so the action can open another sheet.
-// An action that presents a system picker sets closesAfterPress, because iOS
-// cannot present one while a Modal is closing.
 const ActionSheet = ({ title, actions, onClose }) => {
-  const [runAction] = useAsyncAction(async (onPress, closesAfterPress) => {
-    if (closesAfterPress) {
-      await onPress();
-      onClose();
-    } else {
-      onClose();
-      await onPress();
-    }
+  const [runAction] = useAsyncAction(async onPress => {
+    onClose();
+    await onPress();
   });
 
   return (
     <BottomSheet title={title} onClose={onClose}>
       <View>
-        {actions
-          .filter(Boolean)
-          .map(({ label, onPress, closesAfterPress, ...rowProps }) => (
-            <ListRow
-              key={label}
-              title={label}
-              trailing={null}
-              onPress={() => runAction(onPress, closesAfterPress)}
-              {...rowProps}
-            />
-          ))}
+        {actions.filter(Boolean).map(({ label, onPress, ...rowProps }) => (
+          <ListRow
+            key={label}
+            title={label}
+            trailing={null}
+            onPress={() => runAction(onPress)}
+            {...rowProps}
+          />
+        ))}
       </View>
     </BottomSheet>
   );

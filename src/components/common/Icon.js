@@ -9,7 +9,7 @@ const DIRECTIONAL_ICON_PATTERN =
   /^(arrow-(left|right)|chevron-(left|right)|(send|share|reply)(-outline)?|logout|undo)$/;
 
 // Decorative: the control or text beside it carries the label.
-const Icon = ({ name, size = 20, color = COLORS.textSecondary, style }) => {
+const Icon = ({ name, size = 20, color = COLORS.textSecondary }) => {
   const isMirrored =
     DIRECTIONAL_ICON_PATTERN.test(name) && getTextDirection() === 'rtl';
 
@@ -19,7 +19,7 @@ const Icon = ({ name, size = 20, color = COLORS.textSecondary, style }) => {
       name={name}
       size={size}
       color={color}
-      style={[isMirrored && styles.mirrored, style]}
+      style={isMirrored && styles.mirrored}
     />
   );
 };

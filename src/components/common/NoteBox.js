@@ -2,14 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import AppText from './AppText';
 
-const NoteBox = ({ title, text, language, children, style }) => (
+const NoteBox = ({ title, text, children, style }) => (
   <View style={[styles.note, style]}>
     {Boolean(title) && <AppText variant="label">{title}</AppText>}
-    {Boolean(text) && (
-      <AppText variant="small" language={language}>
-        {text}
-      </AppText>
-    )}
+    {Boolean(text) && <AppText variant="small">{text}</AppText>}
     {children}
   </View>
 );

@@ -14,7 +14,6 @@ const BACK_ICONS = { back: 'arrow-left', close: 'close' };
 // With hasBottomInset false, its last child adds that inset itself.
 const Screen = ({
   backType = 'back',
-  onBack,
   hasOverlap = false,
   hasBottomInset = true,
   footer,
@@ -33,7 +32,7 @@ const Screen = ({
   const backAction = {
     icon: BACK_ICONS[backType],
     label: t(`actions.${backType}`),
-    onPress: onBack ?? navigation.goBack,
+    onPress: navigation.goBack,
   };
 
   return (

@@ -15,7 +15,6 @@ import { useReadMarker } from './useReadMarker';
 const Conversation = ({
   threadQuery,
   messagesQuery,
-  header,
   onSelectThread,
   onRefresh,
 }) => {
@@ -70,7 +69,6 @@ const Conversation = ({
           firstUnreadId={firstUnreadId}
           shownSequenceNumber={shownSequenceNumber}
           canForward={canForward}
-          header={header}
           onViewMessage={setViewableSequenceNumber}
           onShowActions={handleShowActions}
           onDiscardEntry={handleDiscardEntry}

@@ -24,7 +24,6 @@ const MessageList = ({
   firstUnreadId,
   shownSequenceNumber,
   canForward,
-  header,
   onViewMessage,
   onShowActions,
   onDiscardEntry,
@@ -115,12 +114,7 @@ const MessageList = ({
         onEndReachedThreshold={1}
         refreshControl={<InvertedPullToRefresh onRefresh={onRefresh} />}
         contentContainerStyle={styles.content}
-        ListFooterComponent={
-          <View>
-            {header && <View style={styles.header}>{header}</View>}
-            {renderListStatus()}
-          </View>
-        }
+        ListFooterComponent={<View>{renderListStatus()}</View>}
         {...scrollProps}
       />
       {!isAtBottom && (
@@ -145,6 +139,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.md,
     paddingHorizontal: SPACING.lg,
   },
-  header: { paddingTop: SPACING.sm },
   olderButton: { alignSelf: 'center', marginTop: SPACING.md },
 });

@@ -5,12 +5,11 @@ import ScrollContent from '../common/ScrollContent';
 import Conversation from './Conversation';
 
 /**
- * The messages and composer of one thread, for every role. `header` scrolls
- * above the oldest message. With onSelectThread, a message can be forwarded, and
- * the function receives the target thread's id. Pull to refresh also calls
- * onRefresh. The screen calls useTicketRoom.
+ * The messages and composer of one thread, for every role. With onSelectThread,
+ * a message can be forwarded, and the function receives the target thread's id.
+ * Pull to refresh also calls onRefresh. The screen calls useTicketRoom.
  */
-const ThreadView = ({ threadId, header, onSelectThread, onRefresh }) => {
+const ThreadView = ({ threadId, onSelectThread, onRefresh }) => {
   const threadQuery = useThread(threadId);
   const messagesQuery = useMessages(threadId);
 
@@ -33,7 +32,6 @@ const ThreadView = ({ threadId, header, onSelectThread, onRefresh }) => {
       key={threadId}
       threadQuery={threadQuery}
       messagesQuery={messagesQuery}
-      header={header}
       onSelectThread={onSelectThread}
       onRefresh={handleRefresh}
     />
