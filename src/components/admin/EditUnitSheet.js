@@ -1,9 +1,9 @@
 import { createUnitSchema } from '@domelda/domain';
 import { useTranslation } from 'react-i18next';
+import { useSheetForm } from '../../hooks/useSheetForm';
 import { useUpdateUnit } from '../../hooks/useUnits';
 import FormSheet from '../common/FormSheet';
 import UnitFields from './UnitFields';
-import { useSheetForm } from './useSheetForm';
 
 const EditUnitSheet = ({ unit, onClose }) => {
   const { t } = useTranslation('admin');

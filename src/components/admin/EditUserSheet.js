@@ -1,10 +1,10 @@
 import { updateUserSchema } from '@domelda/domain';
 import { useTranslation } from 'react-i18next';
+import { useSheetForm } from '../../hooks/useSheetForm';
 import { useUpdateUser } from '../../hooks/useUsers';
 import FormSheet from '../common/FormSheet';
 import { getResidentType, includeUnit } from './residency';
 import UserFields from './UserFields';
-import { useSheetForm } from './useSheetForm';
 
 // With `unit`, it also sets whether the user is its tenant or its owner.
 const EditUserSheet = ({ user, unit, onClose }) => {

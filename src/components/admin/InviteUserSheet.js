@@ -1,13 +1,13 @@
 import { inviteUserSchema } from '@domelda/domain';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../hooks/useSession';
+import { useSheetForm } from '../../hooks/useSheetForm';
 import { useInviteUser } from '../../hooks/useUsers';
 import FormSheet from '../common/FormSheet';
 import { showSuccessToast } from '../common/toast';
 import EngineLanguageField from './EngineLanguageField';
 import { includeUnit, suggestResidentType } from './residency';
 import UserFields from './UserFields';
-import { useSheetForm } from './useSheetForm';
 
 const NEW_RESIDENT = { unitIds: [], ownedUnitIds: [] };
 

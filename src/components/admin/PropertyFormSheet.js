@@ -1,8 +1,8 @@
 import { createPropertySchema } from '@domelda/domain';
 import { useTranslation } from 'react-i18next';
+import { useSheetForm } from '../../hooks/useSheetForm';
 import FormSheet from '../common/FormSheet';
 import FormTextField from '../common/FormTextField';
-import { useSheetForm } from './useSheetForm';
 
 // Without `property`, the form starts empty.
 const PropertyFormSheet = ({ property, onSave, onClose }) => {

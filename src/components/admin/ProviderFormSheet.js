@@ -1,11 +1,11 @@
 import { createProviderSchema } from '@domelda/domain';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../hooks/useSession';
+import { useSheetForm } from '../../hooks/useSheetForm';
 import FormSheet from '../common/FormSheet';
 import FormTextField from '../common/FormTextField';
 import ContactFields from './ContactFields';
 import EngineLanguageField from './EngineLanguageField';
-import { useSheetForm } from './useSheetForm';
 
 // Without `provider`, the form starts empty. The schema splits `trades` at commas.
 const ProviderFormSheet = ({ provider, onSave, onClose }) => {

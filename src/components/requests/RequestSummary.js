@@ -14,6 +14,7 @@ import Card from '../common/Card';
 import IconRow from '../common/IconRow';
 import Row from '../common/Row';
 import TicketStatusChip from '../common/TicketStatusChip';
+import { getPhotoAttachments } from '../photos/photoAttachments';
 import PhotoGrid from '../photos/PhotoGrid';
 import TranslatedText from '../threads/TranslatedText';
 import TicketTitle from '../tickets/TicketTitle';
@@ -64,7 +65,7 @@ const RequestSummary = ({ ticket, onStatusAction }) => {
         isOwn={ticket.createdBy === currentUser.id}
         originalTitle={ticket.originalTitle}
       />
-      <PhotoGrid photos={ticket.photoKeys.map(key => ({ key }))} />
+      <PhotoGrid photos={getPhotoAttachments(ticket)} />
       <IconRow icon="home-outline">
         {joinParts(t(`common:category.${ticket.category}`), location)}
       </IconRow>

@@ -1,20 +1,18 @@
 import { updateAccountSchema } from '@domelda/domain';
 import { useTranslation } from 'react-i18next';
 import { useUpdateAccount } from '../../hooks/useAccount';
-import { useForm } from '../../hooks/useForm';
+import { useSheetForm } from '../../hooks/useSheetForm';
 import FormSheet from '../common/FormSheet';
 import FormTextField from '../common/FormTextField';
 
 const ProfileSheet = ({ user, onClose }) => {
   const { t } = useTranslation('settings');
   const updateAccount = useUpdateAccount();
-  const form = useForm({
+  const form = useSheetForm({
     schema: updateAccountSchema,
     initialValues: { displayName: user.displayName, phone: user.phone ?? '' },
-    onSubmit: async values => {
-      await updateAccount.mutateAsync(values);
-      onClose();
-    },
+    onSave: updateAccount.mutateAsync,
+    onClose,
   });
 
   return (

@@ -1,8 +1,10 @@
+import { getPhotoAttachments } from '../photos/photoAttachments';
+
 // Returns a sent message's attachments in the shape that drafts and queue entries use.
-export function getMessageAttachments({ photoKeys, files }) {
+export function getMessageAttachments(message) {
   return {
-    photos: photoKeys.map(key => ({ key })),
-    files: files.map(({ key, fileName, sizeBytes }) => ({
+    photos: getPhotoAttachments(message),
+    files: message.files.map(({ key, fileName, sizeBytes }) => ({
       key,
       name: fileName,
       sizeBytes,

@@ -1,7 +1,7 @@
 import { updateTicketSchema } from '@domelda/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useForm } from '../../hooks/useForm';
+import { useSheetForm } from '../../hooks/useSheetForm';
 import FormSheet from '../common/FormSheet';
 import FormTextField from '../common/FormTextField';
 import SelectField from '../common/SelectField';
@@ -22,16 +22,15 @@ const EditTicketSheet = ({ ticket, onSave, onClose }) => {
     title: ticket.title,
     category: ticket.category,
   });
-  const form = useForm({
+  const form = useSheetForm({
     schema: buildEditSchema(initialValues.title),
     initialValues,
     // Sending an unchanged title would replace the original with its translation.
-    onSubmit: async ({ title, category }) => {
-      await onSave(
+    onSave: ({ title, category }) =>
+      onSave(
         title === initialValues.title ? { category } : { title, category },
-      );
-      onClose();
-    },
+      ),
+    onClose,
   });
 
   return (

@@ -7,6 +7,7 @@ import Button from '../common/Button';
 import Card from '../common/Card';
 import IconRow from '../common/IconRow';
 import Row from '../common/Row';
+import { getPhotoAttachments } from '../photos/photoAttachments';
 import PhotoGrid from '../photos/PhotoGrid';
 import TranslatedText from '../threads/TranslatedText';
 import ReporterRow from './ReporterRow';
@@ -38,7 +39,7 @@ const TicketSummary = ({ ticket, threadId, onOpenSheet }) => {
             threadId={threadId}
           />
         </View>
-        <PhotoGrid photos={ticket.photoKeys.map(key => ({ key }))} size={52} />
+        <PhotoGrid photos={getPhotoAttachments(ticket)} size={52} />
       </Row>
       <ReporterRow ticket={ticket} />
       <Row>

@@ -1,8 +1,8 @@
 import { updateWorkOrderSchema } from '@domelda/domain';
 import { useTranslation } from 'react-i18next';
 import { COLORS } from '../../constants/theme';
-import { useForm } from '../../hooks/useForm';
 import { useCurrentUser } from '../../hooks/useSession';
+import { useSheetForm } from '../../hooks/useSheetForm';
 import { useUpdateWorkOrder } from '../../hooks/useWorkOrders';
 import AppText from '../common/AppText';
 import FormSheet from '../common/FormSheet';
@@ -12,13 +12,11 @@ const DeclineSheet = ({ workOrder, onClose }) => {
   const { t } = useTranslation('workOrders');
   const { role } = useCurrentUser();
   const { mutateAsync: updateWorkOrder } = useUpdateWorkOrder();
-  const form = useForm({
+  const form = useSheetForm({
     schema: updateWorkOrderSchema,
     initialValues: { status: 'declined', declineReason: '' },
-    onSubmit: async values => {
-      await updateWorkOrder({ ...values, id: workOrder.id });
-      onClose();
-    },
+    onSave: values => updateWorkOrder({ ...values, id: workOrder.id }),
+    onClose,
   });
 
   return (

@@ -1,4 +1,4 @@
-import { createWorkOrderSchema } from '@domelda/domain';
+import { createWorkOrderSchema, WORK_ORDER_KINDS } from '@domelda/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -88,10 +88,10 @@ const ForwardToProviderSheet = ({
         onPress={() => setIsPicking(true)}
       />
       <SegmentedChoice
-        options={[
-          { value: 'enquiry', label: t('common:workOrderKind.enquiry') },
-          { value: 'order', label: t('common:workOrderKind.order') },
-        ]}
+        options={WORK_ORDER_KINDS.map(value => ({
+          value,
+          label: t(`common:workOrderKind.${value}`),
+        }))}
         {...form.bindField('kind')}
       />
       <FormTextField

@@ -2,6 +2,7 @@ import { useThread } from '../../hooks/useThreads';
 import { isolateDirection } from '../../utils/formatters';
 import Card from '../common/Card';
 import IconRow from '../common/IconRow';
+import { getPhotoAttachments } from '../photos/photoAttachments';
 import PhotoGrid from '../photos/PhotoGrid';
 import TranslatedText from '../threads/TranslatedText';
 import DueDateRow from './DueDateRow';
@@ -30,7 +31,7 @@ const WorkOrderSummary = ({ workOrder }) => {
         {isolateDirection(ticket.address)}
       </IconRow>
       <DueDateRow dueDate={workOrder.dueDate} />
-      <PhotoGrid photos={ticket.photoKeys.map(key => ({ key }))} />
+      <PhotoGrid photos={getPhotoAttachments(ticket)} />
     </Card>
   );
 };

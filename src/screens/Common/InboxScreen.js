@@ -1,3 +1,4 @@
+import { THREAD_FILTERS } from '@domelda/domain';
 import { useTranslation } from 'react-i18next';
 import PagedList from '../../components/common/PagedList';
 import PillRow from '../../components/common/PillRow';
@@ -8,7 +9,7 @@ import { useCounts } from '../../hooks/useAccount';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useThreads } from '../../hooks/useThreads';
 
-const FILTERS = ['all', 'needsReply', 'unread', 'assignedToCurrentUser'];
+const FILTERS = ['all', ...THREAD_FILTERS];
 
 // Where each role's first thread begins.
 const EMPTY_ACTION_ROUTES = {

@@ -1,4 +1,4 @@
-import { useForm } from '../../hooks/useForm';
+import { useForm } from './useForm';
 
 // A useForm that calls onClose once onSave(values) has resolved.
 export function useSheetForm({ schema, initialValues, onSave, onClose }) {
