@@ -15,14 +15,19 @@ export function lockUnits(database, resident, unitIds) {
     .select('id', 'lastMoveOutAt');
 }
 
+// Whoever joins one of the units from now on does not see its earlier documents.
+export function updateLastMoveOutAt(database, unitIds) {
+  return database('units')
+    .whereIn('id', unitIds)
+    .update({ lastMoveOutAt: database.fn.now() });
+}
+
 export async function recordMoveOuts(database, userId, unitIds) {
   await database('unitResidents')
     .where({ userId })
     .whereIn('unitId', unitIds)
     .delete();
-  await database('units')
-    .whereIn('id', unitIds)
-    .update({ lastMoveOutAt: database.fn.now() });
+  await updateLastMoveOutAt(database, unitIds);
 }
 
 // A unit that the resident already has keeps its documentsVisibleFrom.

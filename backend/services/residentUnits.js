@@ -4,6 +4,7 @@ import {
   lockUnits,
   recordMoveOuts,
   saveResidentUnits,
+  updateLastMoveOutAt,
 } from '../models/unitResidentModel.js';
 import { buildInputError, requireReference } from '../utils/HttpError.js';
 
@@ -35,4 +36,12 @@ export async function setResidentUnits(database, resident, changes) {
   await recordMoveOuts(database, resident.id, removedUnitIds);
   await saveResidentUnits(database, resident.id, units, ownedUnitIds);
   await refreshResidentTypes(database, resident.id);
+}
+
+// An admin may deactivate a former tenant without moving them out.
+export async function hideDocumentsFromLaterResidents(database, resident) {
+  const units = await listResidentUnits(database, resident.id);
+  const unitIds = units.map(({ unitId }) => unitId);
+  await lockUnits(database, resident, unitIds);
+  await updateLastMoveOutAt(database, unitIds);
 }

@@ -3,7 +3,10 @@ import { refreshTicketSearchText } from '../models/ticketSearchModel.js';
 import { updateUser } from '../models/userModel.js';
 import { HttpError } from '../utils/HttpError.js';
 import { revokeUserAccess } from './accessRevocation.js';
-import { setResidentUnits } from './residentUnits.js';
+import {
+  hideDocumentsFromLaterResidents,
+  setResidentUnits,
+} from './residentUnits.js';
 import { unassignOpenTickets } from './ticketAssignment.js';
 import { queueLanguageChange } from './translationQueue.js';
 
@@ -48,6 +51,9 @@ export async function applyUserChanges(
   }
   if (user.role === 'manager' && !updatedUser.active) {
     await unassignOpenTickets(unitOfWork, actor, user.id);
+  }
+  if (user.role === 'resident' && user.active && !updatedUser.active) {
+    await hideDocumentsFromLaterResidents(database, user);
   }
   // A provider reads in the language of its first active user who has joined.
   const canChangeProviderLanguage =

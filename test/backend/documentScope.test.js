@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { updateUser } from '../helpers/accountFixtures.js';
 import { getBody, getItems } from '../helpers/apiClient.js';
 import {
   createProperty,
@@ -134,6 +135,16 @@ test("the next tenant sees only the unit's documents from after the move-out", a
     false,
   );
   assert.equal(await canSeeDocument(residents.neighbour, laterDocument), true);
+});
+
+test("the next tenant does not see the unit's documents from before a deactivation", async () => {
+  const { manager, unit, residents } = await createScopeFixture();
+  const document = await createUnitDocument(manager, unit);
+  await updateUser(manager, residents.tenant.id, { active: false });
+
+  await setUnits(manager, residents.neighbour, [unit.id]);
+
+  assert.equal(await canSeeDocument(residents.neighbour, document), false);
 });
 
 test("the next tenant sees the property's documents from before the move-out", async () => {
