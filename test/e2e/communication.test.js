@@ -8,6 +8,7 @@ import {
 } from '../helpers/directoryFixtures.js';
 import { assertHidden, assertVisible } from './support/assertions.js';
 import { openApp, server } from './support/openApp.js';
+import { typeAndSend } from './support/threadActions.js';
 import {
   assertManagerWorkOrder,
   openForwardSheet,
@@ -43,11 +44,6 @@ async function openParticipantApps() {
     providerApp: await openApp({ user: providerUser }),
     ownerApp: await openApp({ user: owner }),
   };
-}
-
-async function typeAndSend(app, text) {
-  await app.getField('threads:composer.label').fill(text);
-  await app.getButton('threads:composer.send').click();
 }
 
 function getThreadTab(managerApp, name, options) {

@@ -10,18 +10,10 @@ import {
 import { waitUntil } from '../helpers/waitUntil.js';
 import { assertHidden, assertVisible } from './support/assertions.js';
 import { openApp, server } from './support/openApp.js';
+import { openThread, typeAndSend } from './support/threadActions.js';
 
 const GERMAN_TEXT = 'Der Installateur kommt am Freitag um 9 Uhr.';
 const LONG_THREAD_MESSAGE_COUNT = 30;
-
-function openThread(user, threadId) {
-  return openApp({ user, link: `domelda://threads/${threadId}` });
-}
-
-async function typeAndSend(app, text) {
-  await app.getField('threads:composer.label').fill(text);
-  await app.getButton('threads:composer.send').click();
-}
 
 async function getTopOffset(locator) {
   const { y } = await locator.boundingBox();

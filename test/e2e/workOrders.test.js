@@ -9,6 +9,7 @@ import {
 } from '../helpers/ticketFixtures.js';
 import { assertVisible } from './support/assertions.js';
 import { openApp, server } from './support/openApp.js';
+import { openThread } from './support/threadActions.js';
 import {
   assertManagerWorkOrder,
   openForwardSheet,
@@ -20,9 +21,7 @@ async function openNewTicket() {
   const { organisation, manager, ticket } = await createTicketFixture(server);
   const provider = await createProvider(organisation, { language: 'en' });
   const providerUser = await createProviderUser(organisation, provider);
-  const managerApp = await openApp({
-    user: manager,
-    link: `domelda://threads/${ticket.threadId}`,
+  const managerApp = await openThread(manager, ticket.threadId, {
     timezoneId: 'Europe/Berlin',
   });
   return { managerApp, ticket, provider, providerUser };
@@ -52,10 +51,7 @@ test('acceptance check 6: a decline returns the ticket to in progress and shows 
   const { manager, providerUser, ticket, workOrder } =
     await createWorkOrderFixture(server);
   const reason = 'Niestety nie mamy wolnych terminów do końca lutego.';
-  const managerApp = await openApp({
-    user: manager,
-    link: `domelda://threads/${workOrder.threadId}`,
-  });
+  const managerApp = await openThread(manager, workOrder.threadId);
   await assertVisible(managerApp.getByKey('ticketStatus.waiting_provider'));
   const providerApp = await openApp({ user: providerUser });
   await providerApp.getByText(`[pl] ${ticket.title}`).click();

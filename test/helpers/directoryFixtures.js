@@ -145,11 +145,14 @@ export function createProviderUser(organisation, provider, fields) {
 }
 
 // A German-reading admin, and an Italian-reading tenant of Lindenweg 4, unit 3.1.
-export async function createResidentFixture(server) {
-  const organisation = await createOrganisation(server);
+export async function createResidentFixture(
+  server,
+  { organisationFields, residentFields } = {},
+) {
+  const organisation = await createOrganisation(server, organisationFields);
   const property = await createProperty(organisation);
   const unit = await createUnit(organisation, property);
-  const resident = await createResident(organisation, unit);
+  const resident = await createResident(organisation, unit, residentFields);
   return {
     organisation,
     manager: organisation.admin,

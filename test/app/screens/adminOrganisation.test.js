@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getBody } from '../../helpers/apiClient';
-import { fillField, pressButton } from '../support/formActions';
+import { fillField, pressButton, pressText } from '../support/formActions';
 import {
   createEnglishOrganisation,
   openFromMoreTab,
@@ -12,7 +12,7 @@ test('saves every organisation setting', async () => {
 
   await fillField('Name', 'Weber & Söhne');
   await pressButton(/^Manager language/);
-  fireEvent.press(await screen.findByText('Italiano'));
+  await pressText('Italiano');
   await fillField('Days until a ticket is a long-runner', '3');
   await fillField(/^Emergency phone/, '+49 30 123456');
   await fillField(/privacy policy/, 'example.org/privacy');

@@ -1,11 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { getItems } from '../../helpers/apiClient';
 import {
   createProperty,
   createResident,
   createUnit,
 } from '../../helpers/directoryFixtures';
-import { fillField, pressButton } from '../support/formActions';
+import { fillField, pressButton, pressOption } from '../support/formActions';
 import {
   confirmAction,
   createEnglishOrganisation,
@@ -42,7 +42,7 @@ test('the list shows a property’s corrected address', async () => {
 test('adds units in a row with one tap each, keeping the type', async () => {
   const { admin } = await createPropertyFixture();
   await openFromMoreTab(admin, 'Properties', 'Lindenweg 4', 'Add units');
-  fireEvent.press(await screen.findByRole('radio', { name: 'Condominium' }));
+  await pressOption('Condominium');
 
   await addUnit('2.1');
   await screen.findByText('Unit 2.1 added');
@@ -73,7 +73,7 @@ test('the property lists a unit’s corrected label and type', async () => {
 
   await pressMenuAction('Edit');
   await fillField('Label', 'EG links');
-  fireEvent.press(screen.getByRole('radio', { name: 'Condominium' }));
+  await pressOption('Condominium');
   await pressButton('Save');
   await screen.findByText('Unit EG links');
   await pressButton('Back');

@@ -7,7 +7,12 @@ import {
   createUnit,
   generateEmail,
 } from '../../helpers/directoryFixtures';
-import { fillField, pressButton } from '../support/formActions';
+import {
+  fillField,
+  pressButton,
+  pressOption,
+  pressText,
+} from '../support/formActions';
 import { server } from '../support/server';
 import {
   confirmAction,
@@ -67,7 +72,7 @@ test('an existing resident who is added keeps their other unit', async () => {
   await openUnit(organisation, condominiumUnit);
 
   await pressMenuAction('Add existing resident');
-  fireEvent.press(await screen.findByText('Giulia Rossi'));
+  await pressText('Giulia Rossi');
   await confirmAction('Add');
 
   await screen.findByText(resident.email);
@@ -88,7 +93,7 @@ test('corrects a resident’s details', async () => {
   await fillField('Name', 'Giulia Bianchi');
   await fillField('E-mail address', email);
   await fillField('Phone (optional)', '0171 3920001');
-  fireEvent.press(screen.getByRole('radio', { name: 'Owner' }));
+  await pressOption('Owner');
   await pressButton('Save');
 
   await screen.findByText('Giulia Bianchi');

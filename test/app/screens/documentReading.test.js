@@ -10,11 +10,16 @@ import {
 import { createTicketFixture, sendMessage } from '../../helpers/ticketFixtures';
 import { setAppState } from '../support/appState';
 import { failRequests, restoreRequests } from '../support/failRequests';
-import { fillField, pressButton } from '../support/formActions';
+import {
+  fillField,
+  pressButton,
+  pressTab,
+  pressText,
+} from '../support/formActions';
 import { restartApp } from '../support/renderApp';
 import { createRequestFixture } from '../support/requestActions';
 import { server } from '../support/server';
-import { openPdf, openScreen, pressTab } from './support/documentActions';
+import { openPdf, openScreen } from './support/documentActions';
 import { openThread } from './support/threadActions';
 
 const TITLE = 'Règlement';
@@ -66,7 +71,7 @@ test('an image document opens as an image', async () => {
   });
   await openScreen(resident, 'Documents');
 
-  fireEvent.press(await screen.findByText('Floor plan'));
+  await pressText('Floor plan');
 
   expect(await screen.findByTestId('image-content')).toBeOnTheScreen();
 });

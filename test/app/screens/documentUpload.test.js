@@ -8,9 +8,14 @@ import {
 } from '../../helpers/directoryFixtures';
 import { createDocument } from '../../helpers/mediaFixtures';
 import { failRequests, restoreRequests } from '../support/failRequests';
-import { fillField, pressButton } from '../support/formActions';
+import {
+  fillField,
+  isSwitchOn,
+  pressButton,
+  pressText,
+} from '../support/formActions';
 import { server } from '../support/server';
-import { isSwitchOn, openScreen } from './support/documentActions';
+import { openScreen } from './support/documentActions';
 
 async function createManagerFixture() {
   const fixture = await createResidentFixture(server);
@@ -21,7 +26,7 @@ async function createManagerFixture() {
 // Resolves with the device's controls.
 async function openUploadForm(manager) {
   const device = await openScreen(manager, 'Documents');
-  fireEvent.press(await screen.findByText('Upload document'));
+  await pressText('Upload document');
   return device.controls;
 }
 
@@ -123,7 +128,7 @@ test('"Owners only" turns on for a unit that has an owner', async () => {
 test('"Owners only" stays on when the manager set it before the scope', async () => {
   const { manager } = await createManagerFixture();
   await openUploadForm(manager);
-  fireEvent.press(await screen.findByText('Owners only'));
+  await pressText('Owners only');
 
   await chooseUnit();
 

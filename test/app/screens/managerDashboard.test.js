@@ -5,7 +5,7 @@ import {
   createTicket,
   updateTicket,
 } from '../../helpers/ticketFixtures';
-import { fillField, pressButton } from '../support/formActions';
+import { fillField, pressButton, pressTab } from '../support/formActions';
 import { renderSignedInApp } from '../support/renderApp';
 import { server } from '../support/server';
 import {
@@ -14,7 +14,6 @@ import {
   createManagerFixture,
   createPropertyTicket,
   expectTicketTitles,
-  pressBottomTab,
 } from './support/managerActions';
 
 let fixture;
@@ -83,7 +82,7 @@ test('a second tap on a tile discards the search and filters set since the first
   await fillField(SEARCH_LABEL, 'garage');
   await expectTicketTitles(['Garage door']);
   await chooseOption('Category', 'Complaint');
-  await pressBottomTab('Dashboard');
+  await pressTab('Dashboard');
 
   await pressButton('New: 2');
 

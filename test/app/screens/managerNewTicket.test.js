@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getItems } from '../../helpers/apiClient';
 import { getTicket } from '../../helpers/ticketFixtures';
-import { fillField, pressButton } from '../support/formActions';
+import { fillField, pressButton, pressOption } from '../support/formActions';
 import { restartApp } from '../support/renderApp';
 import { addLibraryPhotos } from '../support/requestActions';
 import {
@@ -10,7 +10,6 @@ import {
   createManagerFixture,
   expectTicketTitles,
   openTicketList,
-  pressOption,
 } from './support/managerActions';
 
 const DESCRIPTION = 'The cellar light is broken.';

@@ -9,7 +9,7 @@ import {
   updateTicket,
   updateWorkOrder,
 } from '../../helpers/ticketFixtures';
-import { fillField, pressButton } from '../support/formActions';
+import { fillField, pressButton, pressText } from '../support/formActions';
 import { server } from '../support/server';
 import {
   chooseNativeOption,
@@ -42,7 +42,7 @@ async function chooseStatus(label) {
 test('the toggle shows the original title and description', async () => {
   await openNewestTicket(manager);
 
-  fireEvent.press(await screen.findByText('Show original'));
+  await pressText('Show original');
 
   expect(screen.getByText(ticket.originalTitle)).toBeOnTheScreen();
   expect(screen.getByText(ticket.originalText)).toBeOnTheScreen();

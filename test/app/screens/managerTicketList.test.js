@@ -4,7 +4,7 @@ import { createProperty } from '../../helpers/directoryFixtures';
 import { backdateTicket, updateTicket } from '../../helpers/ticketFixtures';
 import { waitUntil } from '../../helpers/waitUntil';
 import { failRequests } from '../support/failRequests';
-import { fillField, pressButton } from '../support/formActions';
+import { fillField, pressButton, pressTab } from '../support/formActions';
 import { restartApp } from '../support/renderApp';
 import { server } from '../support/server';
 import {
@@ -14,7 +14,6 @@ import {
   createPropertyTicket,
   expectTicketTitles,
   openTicketList,
-  pressBottomTab,
   pullToRefreshTickets,
 } from './support/managerActions';
 
@@ -114,7 +113,7 @@ test('the saved list is shown after a restart without network', async () => {
   failRequests(/./);
 
   restartApp(device);
-  await pressBottomTab('Tickets');
+  await pressTab('Tickets');
 
   await expectTicketTitles(['Loose tile']);
   expect(screen.getByText('Offline – showing saved data')).toBeOnTheScreen();

@@ -1,12 +1,8 @@
 import { DEFAULT_PAGE_SIZE } from '@domelda/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createProperty } from '../../helpers/directoryFixtures';
-import { fillField, pressButton } from '../support/formActions';
-import {
-  createManagerFixture,
-  openTicketList,
-  pressOption,
-} from './support/managerActions';
+import { fillField, pressButton, pressOption } from '../support/formActions';
+import { createManagerFixture, openTicketList } from './support/managerActions';
 
 function getListedNames() {
   return screen.getByTestId('picker-list').props.data.map(({ name }) => name);

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { getItems } from '../../helpers/apiClient';
 import { createUnit } from '../../helpers/directoryFixtures';
-import { fillField, pressButton } from '../support/formActions';
+import { fillField, pressButton, pressOption } from '../support/formActions';
 import { renderSignedInApp, restartApp } from '../support/renderApp';
 import {
   DESCRIPTION,
@@ -56,7 +56,7 @@ test('a request is created with the edited title and the chosen common area', as
   await renderSignedInApp(resident);
   await openConfirmationStep();
   await fillField('Title', 'Dark cellar');
-  fireEvent.press(screen.getByRole('radio', { name: /Common area/ }));
+  await pressOption(/Common area/);
 
   await pressButton('Send request');
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakeDevice } from '../../fakes/fakeDevice';
 import {
   getAccountStatus,
@@ -17,14 +17,21 @@ import {
 } from '../../helpers/directoryFixtures';
 import { setAppState } from '../support/appState';
 import { failRequests } from '../support/failRequests';
-import { chooseLanguage, fillField, pressButton } from '../support/formActions';
+import {
+  chooseLanguage,
+  fillField,
+  isSwitchOn,
+  pressButton,
+  pressTab,
+  pressText,
+} from '../support/formActions';
 import { renderSignedInApp } from '../support/renderApp';
 import {
   createRequestFixture,
   openConfirmationStep,
 } from '../support/requestActions';
 import { server } from '../support/server';
-import { isSwitchOn, openScreen, pressTab } from './support/documentActions';
+import { openScreen } from './support/documentActions';
 
 function waitForAccount(user, expectedFields) {
   return waitFor(async () => {
@@ -89,7 +96,7 @@ test.each([
     const { resident } = await createRequestFixture();
     await openScreen(resident, 'Settings');
 
-    fireEvent.press(await screen.findByText(title));
+    await pressText(title);
 
     await waitForAccount(resident, expectedFields);
   },
@@ -100,7 +107,7 @@ test('a notification switch reverts when the save fails', async () => {
   await openScreen(resident, 'Settings');
   failRequests(/^PATCH \/account/);
 
-  fireEvent.press(await screen.findByText('Push notifications'));
+  await pressText('Push notifications');
 
   await screen.findByText(/cannot be reached/);
   await waitFor(() => expect(isSwitchOn('Push notifications')).toBe(true));
@@ -166,7 +173,7 @@ test("the privacy row opens the organisation's address", async () => {
   await getBody(manager.client.patch('/organisation', { privacyUrl }));
   const device = await openScreen(resident, 'Settings');
 
-  fireEvent.press(await screen.findByText('Privacy policy'));
+  await pressText('Privacy policy');
 
   expect(device.controls.getOpenedUrls()).toEqual([privacyUrl]);
 });

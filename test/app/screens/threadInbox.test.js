@@ -4,6 +4,7 @@ import {
   createWorkOrderFixture,
   sendMessage,
 } from '../../helpers/ticketFixtures';
+import { pressTab, pressText } from '../support/formActions';
 import { getText, renderSignedInApp } from '../support/renderApp';
 import { server } from '../support/server';
 import { getThreadText } from './support/threadActions';
@@ -12,10 +13,8 @@ const GERMAN_TEXT = 'Der Installateur kommt am Freitag.';
 
 async function openInbox(user) {
   await renderSignedInApp(user);
-  fireEvent.press(
-    screen.getByText(
-      getText(user.role === 'manager' ? 'tabs.inbox' : 'tabs.messages'),
-    ),
+  await pressTab(
+    getText(user.role === 'manager' ? 'tabs.inbox' : 'tabs.messages'),
   );
 }
 
@@ -49,7 +48,7 @@ test('a row of a provider opens the work order', async () => {
   await waitForJobs(server);
   await openInbox(providerUser);
 
-  fireEvent.press(await screen.findByText(`[pl] ${GERMAN_TEXT}`));
+  await pressText(`[pl] ${GERMAN_TEXT}`);
 
   await screen.findByTestId('message-list');
   expect(screen.getByText(workOrder.ticket.address)).toBeOnTheScreen();

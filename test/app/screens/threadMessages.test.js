@@ -11,6 +11,7 @@ import {
   markThreadRead,
   sendMessage,
 } from '../../helpers/ticketFixtures';
+import { pressText } from '../support/formActions';
 import { server } from '../support/server';
 import {
   findCaption,
@@ -156,7 +157,7 @@ test('bringing in a resident opens a thread with them', async () => {
       exact: false,
     }),
   );
-  fireEvent.press(await screen.findByText('Oliver Hayes'));
+  await pressText('Oliver Hayes');
   fireEvent.changeText(
     await screen.findByLabelText(getThreadText('addResident.subject')),
     'Freigabe der Reparatur',

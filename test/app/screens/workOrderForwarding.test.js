@@ -8,13 +8,12 @@ import {
 } from '../../helpers/directoryFixtures';
 import { waitForJobs } from '../../helpers/jobs';
 import { createTicketFixture } from '../../helpers/ticketFixtures';
-import { fillField, pressButton } from '../support/formActions';
+import { fillField, pressButton, pressText } from '../support/formActions';
 import { getText } from '../support/renderApp';
 import { server } from '../support/server';
 import { openThread } from './support/threadActions';
 import {
   getWorkOrderText,
-  pressText,
   pressWorkOrderButton,
 } from './support/workOrderActions';
 

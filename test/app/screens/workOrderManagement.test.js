@@ -5,12 +5,12 @@ import {
   getWorkOrder,
   updateWorkOrder,
 } from '../../helpers/ticketFixtures';
+import { pressText } from '../support/formActions';
 import { getText } from '../support/renderApp';
 import { server } from '../support/server';
 import { openThread } from './support/threadActions';
 import {
   getWorkOrderText,
-  pressText,
   pressWorkOrderButton,
   submitDeclineReason,
 } from './support/workOrderActions';

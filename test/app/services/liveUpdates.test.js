@@ -1,5 +1,4 @@
 import { DEFAULT_PAGE_SIZE } from '@domelda/domain';
-import { AppState } from 'react-native';
 import { useCounts } from '../../../src/hooks/useAccount';
 import { useMessages } from '../../../src/hooks/useMessages';
 import { useTicketRoom, useTickets } from '../../../src/hooks/useTickets';
@@ -13,6 +12,7 @@ import {
   sendMessage,
 } from '../../helpers/ticketFixtures';
 import { waitUntil } from '../../helpers/waitUntil';
+import { setAppState } from '../support/appState';
 import { failRequests } from '../support/failRequests';
 import { server } from '../support/server';
 import { delayNextResponse, recordRequests } from './support/interceptRequests';
@@ -25,11 +25,6 @@ import {
 } from './support/runningServices';
 
 const PAGE_REQUEST = /GET \/threads\/.*\/messages/;
-
-function setAppState(appState) {
-  const [, listener] = AppState.addEventListener.mock.lastCall;
-  listener(appState);
-}
 
 // Opens the resident's thread, and waits for the refetch that follows the join.
 async function openThread(messageCount) {

@@ -3,6 +3,7 @@ import { getItems } from '../../helpers/apiClient';
 import {
   createTicket,
   createTicketFixture,
+  getMessages,
   getTicket,
   updateTicket,
 } from '../../helpers/ticketFixtures';
@@ -13,7 +14,6 @@ import {
   enqueueMessage,
   enqueueTicket,
   getEntries,
-  getSentMessages,
   storePhoto,
 } from './support/queueActions';
 import {
@@ -172,7 +172,7 @@ async function assertDelivery(actionBatches, faultNames) {
   const submissions = await runBatches(fixture, actionBatches);
 
   for (const { threadId } of tickets) {
-    const messages = await getSentMessages(resident, threadId);
+    const messages = await getMessages(resident, threadId);
     expect(
       messages.map(({ text, photoKeys }) => [text, photoKeys.length]),
     ).toEqual(getExpectedRecords(submissions, threadId));

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createTicketFixture } from '../../helpers/ticketFixtures';
+import { createTicketFixture, getMessages } from '../../helpers/ticketFixtures';
 import { waitUntil } from '../../helpers/waitUntil';
 import { failRequests, restoreRequests } from '../support/failRequests';
 import { server } from '../support/server';
@@ -7,7 +7,6 @@ import { delayNextResponse, recordRequests } from './support/interceptRequests';
 import {
   enqueueMessage,
   getEntries,
-  getSentMessages,
   storeAttachment,
   storePhoto,
   waitForNoPendingEntry,
@@ -45,7 +44,7 @@ test('a message is sent once after the app was killed during its upload', async 
   releaseResponse();
   await waitForNoPendingEntry();
 
-  expect(await getSentMessages(resident, threadId)).toMatchObject([
+  expect(await getMessages(resident, threadId)).toMatchObject([
     { photoKeys: [expect.any(String)] },
   ]);
 });
@@ -57,7 +56,7 @@ test('a finished upload is not repeated after a restart', async () => {
   await startServices(device);
   await waitForNoPendingEntry();
 
-  expect(await getSentMessages(resident, threadId)).toMatchObject([
+  expect(await getMessages(resident, threadId)).toMatchObject([
     { photoKeys: [key] },
   ]);
 });
@@ -70,7 +69,7 @@ test('a photo is uploaded again when the server no longer knows its key', async 
   await startServices(device);
   await waitForNoPendingEntry();
 
-  expect(await getSentMessages(resident, threadId)).toMatchObject([
+  expect(await getMessages(resident, threadId)).toMatchObject([
     { photoKeys: [expect.not.stringMatching(key)] },
   ]);
 });
@@ -85,7 +84,7 @@ test('a PDF arrives under its file name', async () => {
   await enqueueMessage(threadId, { files: [file] });
   await waitForNoPendingEntry();
 
-  expect(await getSentMessages(resident, threadId)).toMatchObject([
+  expect(await getMessages(resident, threadId)).toMatchObject([
     { files: [{ fileName }] },
   ]);
 });
@@ -101,7 +100,7 @@ test('a forwarded photo is attached by its key, with no upload', async () => {
   await enqueueMessage(threadId, { photos: [{ key }] });
   await waitForNoPendingEntry();
 
-  expect(await getSentMessages(resident, threadId)).toMatchObject([
+  expect(await getMessages(resident, threadId)).toMatchObject([
     { photoKeys: [key] },
   ]);
   expect(uploads).toEqual([]);

@@ -2,13 +2,13 @@
 // when a format changes: add the new version beside it.
 import { createFakeDevice } from '../../fakes/fakeDevice';
 import { getBody } from '../../helpers/apiClient';
-import { createTicketFixture, getTicket } from '../../helpers/ticketFixtures';
-import { server } from '../support/server';
 import {
-  getEntries,
-  getSentMessages,
-  waitForNoPendingEntry,
-} from './support/queueActions';
+  createTicketFixture,
+  getMessages,
+  getTicket,
+} from '../../helpers/ticketFixtures';
+import { server } from '../support/server';
+import { getEntries, waitForNoPendingEntry } from './support/queueActions';
 import { getUserServices, startServices } from './support/runningServices';
 
 const TICKET_ID = '6f1c1b0e-52a4-4c55-9d0b-0a3f4f1f7a01';
@@ -68,7 +68,7 @@ test('a version 1 message entry is sent with its photo', async () => {
   await startServices(device);
   await waitForNoPendingEntry();
 
-  expect(await getSentMessages(resident, ticket.threadId)).toMatchObject([
+  expect(await getMessages(resident, ticket.threadId)).toMatchObject([
     { text: 'Ecco la foto', photoKeys: [expect.any(String)] },
   ]);
 });

@@ -1,11 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { getBody } from '../../helpers/apiClient';
-import {
-  createOrganisation,
-  createProperty,
-  createResident,
-  createUnit,
-} from '../../helpers/directoryFixtures';
+import { createResidentFixture } from '../../helpers/directoryFixtures';
 import { fillField, pressButton } from './formActions';
 import { server } from './server';
 
@@ -13,20 +8,11 @@ export const DESCRIPTION = 'The cellar light is broken.';
 export const SUGGESTED_TITLE = 'The cellar light is broken';
 
 // An English-reading tenant of Lindenweg 4, unit 3.1, with an emergency phone.
-export async function createRequestFixture() {
-  const organisation = await createOrganisation(server, {
-    emergencyPhone: '030 23125 000',
+export function createRequestFixture() {
+  return createResidentFixture(server, {
+    organisationFields: { emergencyPhone: '030 23125 000' },
+    residentFields: { language: 'en' },
   });
-  const property = await createProperty(organisation);
-  const unit = await createUnit(organisation, property);
-  const resident = await createResident(organisation, unit, { language: 'en' });
-  return {
-    organisation,
-    manager: organisation.admin,
-    property,
-    unit,
-    resident,
-  };
 }
 
 export function setResidentUnits({ manager, resident }, unitIds) {

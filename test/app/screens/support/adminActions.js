@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { getBody } from '../../../helpers/apiClient';
 import { createOrganisation } from '../../../helpers/directoryFixtures';
-import { fillField, pressButton } from '../../support/formActions';
+import { fillField, pressButton, pressTab } from '../../support/formActions';
 import { renderSignedInApp } from '../../support/renderApp';
 import { server } from '../../support/server';
 
@@ -16,7 +16,7 @@ export function getUser({ admin }, userId) {
 // Opens the More tab, presses each of buttonNames, and returns the device.
 export async function openFromMoreTab(manager, ...buttonNames) {
   const device = await renderSignedInApp(manager);
-  fireEvent.press(await screen.findByLabelText('More'));
+  await pressTab('More');
   for (const name of buttonNames) {
     await pressButton(name);
   }

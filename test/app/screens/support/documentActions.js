@@ -1,10 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { pressButton } from '../../support/formActions';
+import { screen } from '@testing-library/react-native';
+import { pressButton, pressTab, pressText } from '../../support/formActions';
 import { renderSignedInApp } from '../../support/renderApp';
-
-export async function pressTab(label) {
-  fireEvent.press(await screen.findByLabelText(label));
-}
 
 // Opens a resident's or provider's tab, or the row of that name under a
 // manager's More tab. Resolves with the device.
@@ -21,12 +17,6 @@ export async function openScreen(user, label, options) {
 
 // Resolves with the PDF view.
 export async function openPdf(title) {
-  fireEvent.press(await screen.findByText(title));
+  await pressText(title);
   return screen.findByTestId('pdf-view');
-}
-
-// toBeChecked() does not recognise Android's native switch, whose prop is `on`.
-export function isSwitchOn(label) {
-  const { on, value } = screen.getByLabelText(label).props;
-  return on ?? value;
 }

@@ -1,34 +1,18 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import {
-  createOrganisation,
-  createProperty,
-  createResident,
-  createUnit,
-} from '../../../helpers/directoryFixtures';
+import { createResidentFixture } from '../../../helpers/directoryFixtures';
 import { createTicket } from '../../../helpers/ticketFixtures';
-import { pressButton } from '../../support/formActions';
+import { pressButton, pressOption, pressTab } from '../../support/formActions';
 import { renderSignedInApp } from '../../support/renderApp';
 import { server } from '../../support/server';
 
 export const SEARCH_LABEL = 'Search by title, number or name';
 
 // An English-reading admin, and an Italian-reading tenant of Lindenweg 4, unit 3.1.
-export async function createManagerFixture() {
-  const organisation = await createOrganisation(server, {
-    managerLanguage: 'en',
+export function createManagerFixture() {
+  return createResidentFixture(server, {
+    organisationFields: { managerLanguage: 'en' },
+    residentFields: { phone: '0171 3920001' },
   });
-  const property = await createProperty(organisation);
-  const unit = await createUnit(organisation, property);
-  const resident = await createResident(organisation, unit, {
-    phone: '0171 3920001',
-  });
-  return {
-    organisation,
-    manager: organisation.admin,
-    property,
-    unit,
-    resident,
-  };
 }
 
 // Has no reporter, and its English texts need no translation.
@@ -43,15 +27,10 @@ export function createPropertyTicket({ manager, property }, title, fields) {
   );
 }
 
-// The tab bar is rendered after the header, which can have the same text.
-export async function pressBottomTab(label) {
-  fireEvent.press((await screen.findAllByText(label)).at(-1));
-}
-
 // Resolves with the device.
 export async function openTicketList(manager) {
   const device = await renderSignedInApp(manager);
-  await pressBottomTab('Tickets');
+  await pressTab('Tickets');
   return device;
 }
 
@@ -61,10 +40,6 @@ export async function openNewestTicket(manager) {
   fireEvent.press((await screen.findAllByTestId('ticket-card'))[0]);
   await screen.findByTestId('message-list');
   return device;
-}
-
-export async function pressOption(name) {
-  fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
 export async function chooseOption(buttonName, optionName) {

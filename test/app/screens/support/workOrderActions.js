@@ -1,4 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { fillField, pressButton } from '../../support/formActions';
 import { getText } from '../../support/renderApp';
 
@@ -8,10 +7,6 @@ export function getWorkOrderText(key, values) {
 
 export function pressWorkOrderButton(key) {
   return pressButton(getWorkOrderText(key));
-}
-
-export async function pressText(text) {
-  fireEvent.press(await screen.findByText(text));
 }
 
 // `role` is that of the signed-in user: 'manager' or 'provider'.

@@ -1,5 +1,4 @@
-import { getItems } from '../../../helpers/apiClient';
-import { buildTicketInput } from '../../../helpers/ticketFixtures';
+import { buildTicketInput, getMessages } from '../../../helpers/ticketFixtures';
 import { waitUntil } from '../../../helpers/waitUntil';
 import { getUserServices, services } from './runningServices';
 
@@ -33,14 +32,6 @@ export function waitForNoPendingEntry() {
   );
 }
 
-// Resolves to the thread's messages on the server, oldest first.
-export async function getSentMessages(user, threadId) {
-  const request = user.client.get(`/threads/${threadId}/messages`, {
-    limit: 100,
-  });
-  return (await getItems(request)).reverse();
-}
-
 export async function getSentTexts(user, threadId) {
-  return (await getSentMessages(user, threadId)).map(({ text }) => text);
+  return (await getMessages(user, threadId)).map(({ text }) => text);
 }

@@ -55,14 +55,14 @@ export function waitForIdleQueries() {
 }
 
 export function renderDataHook(useHook) {
-  const wrapper = ({ children }) => (
+  const ServicesWrapper = ({ children }) => (
     <ServicesContext value={services}>
       <QueryClientProvider client={services.queryClient}>
         {children}
       </QueryClientProvider>
     </ServicesContext>
   );
-  return renderHook(useHook, { wrapper });
+  return renderHook(useHook, { wrapper: ServicesWrapper });
 }
 
 afterEach(stopServices);
