@@ -13,6 +13,7 @@ import {
 } from '../helpers/ticketFixtures.js';
 import { assertVisible } from './support/assertions.js';
 import { openApp, server } from './support/openApp.js';
+import { typeAndSend } from './support/threadActions.js';
 
 const GERMAN_REPLY = 'Der Hausmeister kommt heute noch bei Ihnen vorbei.';
 
@@ -69,8 +70,7 @@ test('a manager reads a new ticket, replies, assigns it and resolves it', async 
   await getCountButton(app, 'ticketStatus.new', 1).click();
   await app.getByText(`[de] ${ticket.title}`).click();
   await assertVisible(app.getByText(`[de] ${ticket.originalText}`));
-  await app.getField('threads:composer.label').fill(GERMAN_REPLY);
-  await app.getButton('threads:composer.send').click();
+  await typeAndSend(app, GERMAN_REPLY);
   await chooseAssignee(app, assignee);
   await changeStatus(app, 'in_progress');
   await changeStatus(app, 'resolved');
