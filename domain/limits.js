@@ -13,5 +13,8 @@ export const MAX_PHOTO_EDGE_PIXELS = 1600;
 export const MAX_PHOTO_BYTES = 5 * BYTES_PER_MEGABYTE;
 export const MAX_DOCUMENT_BYTES = 20 * BYTES_PER_MEGABYTE;
 
+// A thread that has needed a reply for this long is overdue.
+export const OVERDUE_REPLY_HOURS = 48;
+
 export const DEFAULT_PAGE_SIZE = 25;
 export const MAX_PAGE_SIZE = 100;

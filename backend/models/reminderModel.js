@@ -1,4 +1,4 @@
-import { OPEN_TICKET_STATUSES } from '@domelda/domain';
+import { OPEN_TICKET_STATUSES, OVERDUE_REPLY_HOURS } from '@domelda/domain';
 
 // A reminder row records that one period of waiting has been reported. It is
 // deleted when that period has ended, so the next period is reported again.
@@ -30,7 +30,7 @@ const DELETE_ANSWERED_THREADS_SQL = `
 const INSERT_OVERDUE_THREADS_SQL = `
   insert into reply_reminders
   select id, needs_reply_since from threads
-  where needs_reply_since < now() - interval '48 hours'
+  where needs_reply_since < now() - interval '${OVERDUE_REPLY_HOURS} hours'
     and not exists (select from reply_reminders where thread_id = threads.id)
   limit :limit on conflict do nothing
   returning *, (select ticket_id from threads where id = thread_id)`;

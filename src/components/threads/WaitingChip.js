@@ -1,3 +1,4 @@
+import { OVERDUE_REPLY_HOURS } from '@domelda/domain';
 import moment from 'moment';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,6 @@ import { formatDurationSince } from '../../utils/dates';
 import Chip from '../common/Chip';
 
 const REFRESH_INTERVAL_MS = 60_000;
-const OVERDUE_REPLY_HOURS = 48;
 
 const WaitingChip = ({ needsReplySince }) => {
   const { t } = useTranslation('threads');
