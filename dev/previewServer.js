@@ -38,6 +38,10 @@ function renderPage(apiUrl) {
     #root { display: flex; }
     input, textarea { outline: none; }
     textarea { field-sizing: content; }
+    /* react-native-web copies an inverted list's transform to its refresh control. */
+    div:has(> [data-testid="message-list"]) { transform: none !important; }
+    /* react-native-web ignores thumbColor while a Switch is on. */
+    div:has(+ input[role="switch"]) { background-color: white !important; }
   </style>
   <div id="root" data-api-url="${apiUrl}"></div>
   <script src="${PREVIEW_BUNDLE_PATH}?platform=web"></script>

@@ -33,7 +33,6 @@ const SwitchRow = ({
           disabled={disabled || isBlockedOffline}
           trackColor={TRACK_COLORS}
           thumbColor={COLORS.surface}
-          activeThumbColor={COLORS.surface}
         />
       }
       {...rowProps}

@@ -5,10 +5,10 @@ import { SPACING } from '../../constants/theme';
 import { useQueuedMessages } from '../../hooks/useOfflineQueue';
 import { useCurrentUser } from '../../hooks/useSession';
 import Button from '../common/Button';
+import PullToRefresh from '../common/PullToRefresh';
 import QueryFallback from '../common/QueryFallback';
 import DaySeparator from './DaySeparator';
 import EmptyThread from './EmptyThread';
-import InvertedPullToRefresh from './InvertedPullToRefresh';
 import MessageBubble from './MessageBubble';
 import { buildMessageRows } from './messageRows';
 import NewestMessageButton from './NewestMessageButton';
@@ -112,7 +112,7 @@ const MessageList = ({
         keyboardShouldPersistTaps="handled"
         onEndReached={messagesQuery.fetchNextPage}
         onEndReachedThreshold={1}
-        refreshControl={<InvertedPullToRefresh onRefresh={onRefresh} />}
+        refreshControl={<PullToRefresh onRefresh={onRefresh} />}
         contentContainerStyle={styles.content}
         ListFooterComponent={<View>{renderListStatus()}</View>}
         {...scrollProps}
