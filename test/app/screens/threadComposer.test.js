@@ -9,6 +9,8 @@ import {
   sendMessage,
   updateTicket,
 } from '../../helpers/ticketFixtures';
+import { failRequests, restoreRequests } from '../support/failRequests';
+import { pressButton } from '../support/formActions';
 import { getText, restartApp } from '../support/renderApp';
 import { server } from '../support/server';
 import {
@@ -144,6 +146,22 @@ test('the text of a failed message can be copied', async () => {
   await pressThreadButton('actions.copy');
 
   expect(device.controls.getClipboardText()).toBe(MESSAGE_TEXT);
+});
+
+test('a failed message is sent by a retry', async () => {
+  await openResidentThread();
+  failRequests(/^POST .*\/messages$/, 400);
+  typeAndSend(MESSAGE_TEXT);
+  await findCaption('delivery.failed');
+  restoreRequests();
+
+  await pressButton(getText('actions.retry'));
+
+  expect(
+    await screen.findByText(`· ${getThreadText('delivery.sent')}`, {
+      exact: false,
+    }),
+  ).toBeOnTheScreen();
 });
 
 test('a failed message is discarded after a confirmation', async () => {

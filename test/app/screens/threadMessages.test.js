@@ -42,6 +42,18 @@ test('the first unread message is loaded from beyond the first page', async () =
   expect(screen.getByText('(1)')).toBeOnTheScreen();
 });
 
+test('an unread thread that fits the screen is shown without a scroll', async () => {
+  await openUnreadThread(1);
+  const list = screen.getByTestId('message-list');
+
+  fireEvent(list, 'layout', {
+    nativeEvent: { layout: { width: 390, height: 500 } },
+  });
+  fireEvent(list, 'contentSizeChange', 390, 500);
+
+  expect(screen.getByText('(1)')).toBeVisible();
+});
+
 test('the read marker moves only to the newest message on screen', async () => {
   const { manager, threadId } = await openUnreadThread(3);
 
@@ -100,6 +112,16 @@ test('an own message changes from Sent to Read', async () => {
   await markThreadRead(resident, ticket.threadId, message.sequenceNumber);
 
   expect(await findCaption('delivery.read')).toBeOnTheScreen();
+});
+
+test('a message shows that its e-mail was refused', async () => {
+  const { manager, workOrder } = await createThreadsFixture(server);
+  const { id } = await sendMessage(manager, workOrder.threadId, REPLY_TEXT);
+  await server.database('messages').where({ id }).update({ emailFailed: true });
+
+  await openThread(manager, workOrder.threadId);
+
+  expect(await findCaption('delivery.emailFailed')).toBeOnTheScreen();
 });
 
 test('a phone number in a message can be called', async () => {

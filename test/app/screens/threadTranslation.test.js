@@ -39,6 +39,22 @@ test('the original of a translated message is behind a toggle', async () => {
   expect(screen.getByText(GERMAN_TEXT)).toBeOnTheScreen();
 });
 
+test('the original is shown with "Translating…" until the engine answers', async () => {
+  let resolveTranslation;
+  const translation = new Promise(resolve => {
+    resolveTranslation = resolve;
+  });
+  jest.spyOn(server.translator, 'translate').mockReturnValueOnce(translation);
+  await sendMessage(fixture.manager, fixture.ticket.threadId, GERMAN_TEXT);
+  await openReporterThread(fixture.resident);
+  await findCaption('translation.pending');
+  expect(screen.getByText(GERMAN_TEXT)).toBeOnTheScreen();
+
+  resolveTranslation('L’idraulico viene venerdì alle 9.');
+
+  expect(await screen.findByText(/L’idraulico/)).toBeOnTheScreen();
+});
+
 test('the author can see the translation that the other party got', async () => {
   await sendManagerMessage();
   await openReporterThread(fixture.manager);
