@@ -25,21 +25,26 @@ export async function startFaultRun(clientCount) {
   }
 
   async function stopRun() {
-    run.load.abortLoad();
-    await run.server.stopServer('SIGKILL');
+    run.load?.abortLoad();
+    await run.server?.stopServer('SIGKILL');
     proxy.stopProxy();
     await environment.stopEnvironment();
   }
 
-  await startServer();
-  run.fixture = await createResidentFixture(run.server);
-  run.load = startWriteLoad({
-    getServerUrl: () => run.server.url,
-    resident: run.fixture.resident,
-    clientCount,
-  });
-  await run.load.waitForProgress();
-  return run;
+  try {
+    await startServer();
+    run.fixture = await createResidentFixture(run.server);
+    run.load = startWriteLoad({
+      getServerUrl: () => run.server.url,
+      resident: run.fixture.resident,
+      clientCount,
+    });
+    await run.load.waitForProgress();
+    return run;
+  } catch (error) {
+    await stopRun();
+    throw error;
+  }
 }
 
 async function listSortedValues(query, fieldName) {
