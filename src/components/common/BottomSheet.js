@@ -87,6 +87,7 @@ const styles = StyleSheet.create({
   content: { paddingTop: SPACING.sm },
   footer: {
     gap: SPACING.sm,
+    paddingTop: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.lg,
   },

@@ -2,7 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
 import { formatDateTime } from '../../utils/dates';
-import { formatUserName, joinParts } from '../../utils/formatters';
+import {
+  formatUserName,
+  isolateDirection,
+  joinParts,
+} from '../../utils/formatters';
 import AppText from '../common/AppText';
 import Avatar from '../common/Avatar';
 import { describeHistoryEvent } from './historyDescriptions';
@@ -23,7 +27,7 @@ const HistoryEventRow = ({ historyEvent, isLast }) => {
         <AppText variant="caption" color={COLORS.textSecondary}>
           {joinParts(
             workOrderKind && t(`common:workOrderKind.${workOrderKind}`),
-            actorId && formatUserName(actorName),
+            actorId && isolateDirection(formatUserName(actorName)),
             formatDateTime(at),
           )}
         </AppText>

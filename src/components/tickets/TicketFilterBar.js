@@ -52,6 +52,9 @@ const TicketFilterBar = ({ filters, onChange }) => {
     buildMenuPill('category', findLabel(categoryOptions, category)),
     {
       key: 'longRunner',
+      role: 'checkbox',
+      'aria-checked': Boolean(longRunner),
+      'aria-selected': undefined,
       label: t('longRunner'),
       icon: 'clock-outline',
       isActive: Boolean(longRunner),
