@@ -4,6 +4,7 @@ import { COLORS, RADII, SPACING } from '../../constants/theme';
 import AppText from '../common/AppText';
 import Avatar from '../common/Avatar';
 import Card from '../common/Card';
+import FontScaleLimit from '../common/FontScaleLimit';
 import Row from '../common/Row';
 
 const CountTile = ({ label, count, icon, tone, style, onPress }) => {
@@ -17,14 +18,16 @@ const CountTile = ({ label, count, icon, tone, style, onPress }) => {
       style={[styles.tile, style]}
       onPress={onPress}
     >
-      <AppText
-        variant="caption"
-        weight="semiBold"
-        color={COLORS.textSecondary}
-        style={styles.label}
-      >
-        {upperCaseLabel}
-      </AppText>
+      <FontScaleLimit>
+        <AppText
+          variant="caption"
+          weight="semiBold"
+          color={COLORS.textSecondary}
+          style={styles.label}
+        >
+          {upperCaseLabel}
+        </AppText>
+      </FontScaleLimit>
       <Row isSpread>
         <AppText variant="display">{count}</AppText>
         <Avatar icon={icon} tone={tone} size={36} />

@@ -14,6 +14,7 @@ import { useSendMessage } from '../../hooks/useOfflineQueue';
 import { useCurrentUser } from '../../hooks/useSession';
 import { getErrorText } from '../../utils/errorText';
 import ErrorMessage from '../common/ErrorMessage';
+import FontScaleLimit from '../common/FontScaleLimit';
 import IconButton from '../common/IconButton';
 import PhotoSourceSheet from '../photos/PhotoSourceSheet';
 import ComposerBar from './ComposerBar';
@@ -21,6 +22,9 @@ import DraftAttachments from './DraftAttachments';
 import { getDraftErrorText } from './draftValidation';
 import RecipientLine from './RecipientLine';
 import { usePdfPicker } from './usePdfPicker';
+
+// Keeps the placeholder on one line.
+const MAX_INPUT_FONT_SCALE = 1.3;
 
 // The only part of a thread that subscribes to its draft, so typing re-renders no message.
 const Composer = ({ thread, answeredSequenceNumber, onSent }) => {
@@ -52,7 +56,9 @@ const Composer = ({ thread, answeredSequenceNumber, onSent }) => {
 
   return (
     <ComposerBar isNote={isNote}>
-      <RecipientLine thread={thread} />
+      <FontScaleLimit>
+        <RecipientLine thread={thread} />
+      </FontScaleLimit>
       <DraftAttachments
         threadId={thread.id}
         photos={draft.photos}
@@ -68,6 +74,7 @@ const Composer = ({ thread, answeredSequenceNumber, onSent }) => {
         />
         <View style={[styles.field, isNote && styles.noteField]}>
           <TextInput
+            maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
             multiline
             aria-label={t('composer.label')}
             placeholder={t(

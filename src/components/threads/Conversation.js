@@ -1,6 +1,7 @@
 import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentUser } from '../../hooks/useSession';
+import FontScaleLimit from '../common/FontScaleLimit';
 import QueryFallback from '../common/QueryFallback';
 import Composer from './Composer';
 import MessageList from './MessageList';
@@ -77,10 +78,12 @@ const Conversation = ({
         />
       )}
       {Boolean(thread.needsReplySince) && (
-        <NeedsReplyBar
-          thread={thread}
-          answeredSequenceNumber={shownSequenceNumber}
-        />
+        <FontScaleLimit>
+          <NeedsReplyBar
+            thread={thread}
+            answeredSequenceNumber={shownSequenceNumber}
+          />
+        </FontScaleLimit>
       )}
       {thread.readOnly ? (
         <ReadOnlyNotice threadId={thread.id} />

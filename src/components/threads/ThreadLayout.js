@@ -11,6 +11,7 @@ import { COLORS, SPACING } from '../../constants/theme';
 import { useThread } from '../../hooks/useThreads';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
+import FontScaleLimit from '../common/FontScaleLimit';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
@@ -66,7 +67,9 @@ const ThreadLayout = ({
           style={styles.collapsedSummary}
           onPress={handleExpand}
         >
-          <View style={styles.collapsedContent}>{collapsedSummary}</View>
+          <View style={styles.collapsedContent}>
+            <FontScaleLimit>{collapsedSummary}</FontScaleLimit>
+          </View>
           <Icon name="chevron-down" />
         </Card>
       ) : (

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useWorkOrders } from '../../hooks/useWorkOrders';
+import FontScaleLimit from '../common/FontScaleLimit';
 import { useIsKeyboardVisible } from '../threads/useIsKeyboardVisible';
 import FinalStatusSheet from './FinalStatusSheet';
 import ForwardToProviderSheet from './ForwardToProviderSheet';
@@ -25,16 +26,21 @@ const ManagerWorkOrders = ({ ticket, providerId }) => {
   return (
     <>
       {!isKeyboardVisible && (
-        <ScrollView style={styles.list} contentContainerStyle={styles.content}>
-          {workOrders.map(workOrder => (
-            <ManagerWorkOrderCard
-              key={workOrder.id}
-              ticket={ticket}
-              workOrder={workOrder}
-              onShowActions={() => setSheet({ type: 'actions', workOrder })}
-            />
-          ))}
-        </ScrollView>
+        <FontScaleLimit>
+          <ScrollView
+            style={styles.list}
+            contentContainerStyle={styles.content}
+          >
+            {workOrders.map(workOrder => (
+              <ManagerWorkOrderCard
+                key={workOrder.id}
+                ticket={ticket}
+                workOrder={workOrder}
+                onShowActions={() => setSheet({ type: 'actions', workOrder })}
+              />
+            ))}
+          </ScrollView>
+        </FontScaleLimit>
       )}
       {sheet?.type === 'actions' && (
         <ManagerActionSheet
