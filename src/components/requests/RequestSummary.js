@@ -22,7 +22,7 @@ import { getAssigneeText } from './assigneeText';
 import { findStatusAction } from './statusActions';
 
 // The header cuts a longer title off on a small phone.
-const MAX_HEADER_TITLE_LENGTH = 40;
+const MAX_HEADER_TITLE_LENGTH = 24;
 
 // A suggested title can also be read in full at the start of the description.
 function isTitleShownElsewhere({ title, translatedText, originalText }) {
