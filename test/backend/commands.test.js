@@ -145,7 +145,7 @@ for (const [description, optionName, value] of [
   ['a missing name', '--name', undefined],
   ['an invalid address', '--admin-email', 'anna'],
   ['an unknown language', '--language', 'ger'],
-  ['an unknown option', '--email', 'anna@example.org'],
+  ['an unknown option', '--email', 'admin@example.org'],
 ]) {
   test(`create-organisation reports ${description} in one line`, async () => {
     const { exitCode, stderr } = await runCreateOrganisation({
