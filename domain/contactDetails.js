@@ -27,6 +27,29 @@ const CURRENCY_SUFFIX_PATTERN =
 // "kaputt.Es" is a missing space after a full stop, not a Spanish domain.
 const JOINED_SENTENCES_PATTERN = /^[\p{L}\d-]+\.\p{Lu}\p{L}*$/u;
 
+// The patterns below match more than a link does, because a missed contact detail is disclosed.
+const PHONE_ABBREVIATIONS = 'tel|cell|тел';
+const PHONE_NOUNS = 'telefono?|phone|mobile?|handy|телефон|هاتف';
+// After a label, five digits are a local number.
+const LABELLED_PHONE_PATTERN = new RegExp(
+  String.raw`(?<!\p{L})(?:(?:${PHONE_ABBREVIATIONS})\.?:?|(?:${PHONE_NOUNS}):) ?[+(]{0,2}\p{Nd}(?:(?!\. )[\p{Zs}\p{Pd}()/._]{0,4}\p{Nd}){4,}`,
+  'giu',
+);
+// After a country code or an area code, any characters but letters can separate the digits.
+const PREFIXED_PHONE_PATTERN =
+  /(?<![\p{Nd}.,])\(?(?:\+\d\d|0[1-9]\d)(?:[^\p{L}\p{Nd}]{0,4}\p{Nd}){6,}/gu;
+const EMAIL_CHARACTER = String.raw`[^\s,،;:!?()<>@]`;
+const EMAIL_DOMAIN = String.raw`(?:[\p{L}\d-]+(?:\.| ?[([]dot[)\]] ?))+\p{L}{2,}`;
+const EMAIL_SUFFIXES = [
+  `@+${EMAIL_CHARACTER}+`,
+  String.raw` ?(?:@|[([]at[)\]]) ?${EMAIL_DOMAIN}`, // mara @ example.org, mara(at)example.org
+  String.raw` at (?:gmail|gmx|hotmail|icloud|outlook|web|yahoo)\.\p{L}+`,
+].join('|');
+const EMAIL_PATTERN = new RegExp(
+  String.raw`(?<!${EMAIL_CHARACTER})${EMAIL_CHARACTER}+(?:${EMAIL_SUFFIXES})+`,
+  'giu',
+);
+
 function countDigits(digitSequence) {
   return digitSequence.match(/\p{Nd}/gu).length;
 }
@@ -81,13 +104,16 @@ export function findLinks(text) {
   );
 }
 
-// Also removes the direction marks and parentheses that enclosed them.
+// Also removes the invisible characters and brackets that enclosed them.
 export function removeContactDetails(text) {
   return text
-    .replace(/\p{Bidi_Control}/gu, '')
-    .replace(/\S+/g, word => (/.@./.test(word) ? '' : word))
+    .replace(/[\p{Bidi_Control}\u00AD\u200B\u2060]/gu, '')
+    .replace(/[＠＋]/g, character => character.normalize('NFKC'))
+    .replace(EMAIL_PATTERN, '')
+    .replace(LABELLED_PHONE_PATTERN, '')
     .replace(DIGIT_SEQUENCE_PATTERN, (value, index, remainingText) =>
       isPhoneNumber(value, index, remainingText) ? '' : value,
     )
-    .replace(/\(\s*\)/g, '');
+    .replace(PREFIXED_PHONE_PATTERN, '')
+    .replace(/\(\s*\)|<\s*>/g, '');
 }

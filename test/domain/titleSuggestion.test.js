@@ -34,6 +34,21 @@ const GREETING_CASES = [
   ['Hallo 👋🏽 es tropft', 'Es tropft'],
   ['Hallo :-) es tropft', 'Es tropft'],
   ['Hallo, -5 Grad im Bad', '-5 Grad im Bad'],
+  ['👋 Hallooo es tropft', 'Es tropft'],
+  ['Liebes Hausverwaltungs-Team,\nes tropft', 'Es tropft'],
+  ['Hi Anna,\nthe lift is broken', 'The lift is broken'],
+  ['Hi there, the lift is broken', 'The lift is broken'],
+  ['Dear property management, it leaks', 'It leaks'],
+  ['good morning sir no hot water', 'No hot water'],
+  ['Egregio Dott. Rossi, la caldaia è rotta', 'La caldaia è rotta'],
+  ['Salve signora Rossi il citofono non va', 'Il citofono non va'],
+  ['merhaba ahmet bey kombi bozuk', 'Kombi bozuk'],
+  ['Sayın Yetkili, asansör bozuk', 'Asansör bozuk'],
+  ['Dzień dobry Pani Anno, cieknie kran', 'Cieknie kran'],
+  ['dzien dobry nie ma wody', 'Nie ma wody'],
+  ['Добрий день, пані Олено! Не працює ліфт', 'Не працює ліфт'],
+  ['Здравствуйте, Анна Петровна! Течёт кран', 'Течёт кран'],
+  ['السلام عليكم أستاذ أحمد، المصعد معطل', 'المصعد معطل'],
 ];
 
 for (const [description, expectedTitle] of GREETING_CASES) {
@@ -42,12 +57,38 @@ for (const [description, expectedTitle] of GREETING_CASES) {
   });
 }
 
-test('a report that follows a greeting without a comma is kept', () => {
-  assert.equal(
-    suggestTitle('Hallo die Heizung ist kalt,\nbitte kommen'),
-    'Die Heizung ist kalt, bitte kommen',
-  );
-});
+const SALUTATIONS_AND_REPORTS = [
+  ['Hallo', 'Wasserschaden! Bitte schnell kommen'],
+  ['Hallo', 'Wasserschaden, bitte kommen'],
+  ['Hallo', 'Rohrbruch\nbitte kommen'],
+  ['Hallo', 'die Heizung ist kalt,\nbitte kommen'],
+  ['hallo', 'heizung kaputt,\nbitte kommen'],
+  ['Guten Tag', 'Heizungsausfall: seit gestern kalt'],
+  ['Hallo Frau Weber', 'Wasserschaden, bitte kommen'],
+  ['Sehr geehrte Damen und Herren', 'Rohrbruch, bitte kommen'],
+  ['Liebe Anna', 'Wasserschaden! Bitte kommen'],
+  ['Hallo,', 'Frau Weber ist im Treppenhaus gestürzt'],
+  ['Hello', 'Flooding! Please come quickly'],
+  ['hello', 'there is a leak'],
+  ['Buongiorno', 'Allagamento! Venite subito'],
+  ['buongiorno signora', 'perdita in bagno'],
+  ['Merhaba', 'Yangın! Hemen gelin'],
+  ['Dzień dobry', 'Awaria! Proszę przyjechać'],
+  ['dzień dobry pani', 'kaloryfer nie grzeje'],
+  ['Добрий день', 'Потоп! Приїдьте швидко'],
+  ['Добрий день', 'підлога нерівна'],
+  ['добрий день пане', 'ліфт не працює'],
+  ['Здравствуйте', 'Потоп! Приезжайте срочно'],
+  ['مرحبا', 'تسريب ماء،\nتعالوا بسرعة'],
+];
+
+for (const [salutation, report] of SALUTATIONS_AND_REPORTS) {
+  test(`every word of ${JSON.stringify(report)} is kept after "${salutation}"`, () => {
+    const title = suggestTitle(`${salutation} ${report}`);
+
+    assert.equal(title.toLowerCase(), report.replace('\n', ' ').toLowerCase());
+  });
+}
 
 test('a word that starts like a greeting is kept', () => {
   assert.equal(suggestTitle('Hinterhof voller Müll'), 'Hinterhof voller Müll');
@@ -63,7 +104,23 @@ const CONTACT_DETAILS = [
   '(030) 23125000',
   '\u202a+1 (202) 555\u20110142\u202c',
   '٠١٧١٣٩٢٠٠٠١',
+  '0171_392_0001',
+  '0171, 392 001',
+  '0171. 392. 00. 01',
+  '(0171) - 392 001',
+  '171\u200b392\u200b0001',
+  '＋４９１７１３９２０００１',
+  '8(916)123-45-67',
+  'tel 45678',
+  'Tel.: +48 512-345-678',
   'mara.berg@example.org',
+  '<mara@example.org>',
+  'mara@gmail',
+  'mara.berg @ example.org',
+  'mara＠example.org',
+  'mara(at)example.org',
+  'mara [at] example [dot] org',
+  'mara at gmail.example',
 ];
 
 for (const contactDetail of CONTACT_DETAILS) {
@@ -74,6 +131,26 @@ for (const contactDetail of CONTACT_DETAILS) {
     );
   });
 }
+
+test('a word that a comma joins to an e-mail address is kept', () => {
+  assert.equal(
+    suggestTitle('Heizung kaputt,mara@example.org'),
+    'Heizung kaputt',
+  );
+});
+
+test('a removed phone number leaves no stray comma', () => {
+  assert.equal(
+    suggestTitle('0171 3920001, Heizung kaputt, 030 23125000, danke'),
+    'Heizung kaputt, danke',
+  );
+});
+
+test('a list of unit numbers stays in the title', () => {
+  const description = 'Wohnungen 101, 102, 103 ohne Strom';
+
+  assert.equal(suggestTitle(description), description);
+});
 
 const DATES_AND_AMOUNTS = [
   '12.01.2027',
