@@ -2,14 +2,13 @@ import { useEffect, useState } from 'react';
 import {
   Animated,
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   StyleSheet,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, CONTENT_COLUMN, RADII, SPACING } from '../../constants/theme';
 import { useIsModalPresented } from '../../hooks/useIsModalPresented';
-import ToastHost from './ToastHost';
+import AppModal from './AppModal';
 
 const SLIDE_DURATION_MS = 160;
 const SLIDE_DISTANCE = 80;
@@ -31,13 +30,10 @@ const SheetModal = ({ label, isFullHeight, onRequestClose, children }) => {
   }, [isPresented, translateY]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      visible={isPresented}
-      supportedOrientations={['portrait', 'landscape']}
+    <AppModal
+      isTransparent
+      label={label}
+      isVisible={isPresented}
       onRequestClose={onRequestClose}
     >
       <KeyboardAvoidingView
@@ -62,8 +58,7 @@ const SheetModal = ({ label, isFullHeight, onRequestClose, children }) => {
           {children}
         </Animated.View>
       </KeyboardAvoidingView>
-      <ToastHost />
-    </Modal>
+    </AppModal>
   );
 };
 

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, CONTENT_COLUMN, SPACING } from '../../constants/theme';
 import { useIsModalPresented } from '../../hooks/useIsModalPresented';
+import AppModal from '../common/AppModal';
 import AppText from '../common/AppText';
 import IconButton from '../common/IconButton';
-import ToastHost from '../common/ToastHost';
 
 // The dark frame of the camera and the viewer. Open for as long as it is mounted.
 const FullScreenModal = ({ title, footer, onClose, children }) => {
@@ -21,14 +21,7 @@ const FullScreenModal = ({ title, footer, onClose, children }) => {
   };
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      visible={isPresented}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <AppModal label={title} isVisible={isPresented} onRequestClose={onClose}>
       <View
         onAccessibilityEscape={onClose}
         style={[styles.screen, verticalPadding]}
@@ -57,8 +50,7 @@ const FullScreenModal = ({ title, footer, onClose, children }) => {
           </View>
         )}
       </View>
-      <ToastHost />
-    </Modal>
+    </AppModal>
   );
 };
 

@@ -9,13 +9,13 @@ import { useDraft } from '../../hooks/useDrafts';
 import BottomSheet from '../common/BottomSheet';
 import ListRow from '../common/ListRow';
 import NoteBox from '../common/NoteBox';
+import OverlayScope from '../common/OverlayScope';
 import CameraModal from './CameraModal';
 import PhotoSourceHint from './PhotoSourceHint';
 import { useAddPhotos } from './useAddPhotos';
 
-// Adds photos to a draft. It stays open under a system picker, also one of
-// extraActions ({ label, icon, onPress }): iOS cannot present a picker while a
-// Modal is closing.
+// Adds photos to a draft. Each of extraActions ({ label, icon, onPress }) opens a
+// system picker. OverlayScope keeps a Modal from presenting a picker; see AppModal.
 const PhotoSourceSheet = ({ draftKey, extraActions = [], onClose }) => {
   const { t } = useTranslation('photos');
   const { permissions, photos } = useDevice();
@@ -23,12 +23,18 @@ const PhotoSourceSheet = ({ draftKey, extraActions = [], onClose }) => {
   const addPhotos = useAddPhotos(draftKey);
   const [runAction, isRunning] = useAsyncAction(action => action());
   const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [hintReason, setHintReason] = useState(null);
   const isAtLimit = photoCount >= MAX_PHOTO_COUNT;
 
   const addPhotosAndClose = async uris => {
     await addPhotos(uris);
     onClose();
+  };
+
+  const runPicker = openPicker => {
+    setIsPickerOpen(true);
+    return openPicker().finally(() => setIsPickerOpen(false));
   };
 
   const openCamera = async () => {
@@ -44,7 +50,9 @@ const PhotoSourceSheet = ({ draftKey, extraActions = [], onClose }) => {
 
   const openLibrary = async () => {
     try {
-      const localFiles = await photos.pickPhotos(MAX_PHOTO_COUNT - photoCount);
+      const localFiles = await runPicker(() =>
+        photos.pickPhotos(MAX_PHOTO_COUNT - photoCount),
+      );
       await addPhotosAndClose(localFiles.map(({ uri }) => uri));
     } catch (error) {
       if (error.code !== 'permission_denied') {
@@ -59,6 +67,9 @@ const PhotoSourceSheet = ({ draftKey, extraActions = [], onClose }) => {
     setHintReason('cameraUnavailable');
   };
 
+  if (isPickerOpen) {
+    return null;
+  }
   if (isCameraOpen) {
     return (
       <CameraModal
@@ -69,47 +80,49 @@ const PhotoSourceSheet = ({ draftKey, extraActions = [], onClose }) => {
     );
   }
   return (
-    <BottomSheet
-      title={extraActions.length > 0 ? t('addAttachment') : t('add')}
-      onClose={onClose}
-    >
-      {isAtLimit && (
-        <NoteBox text={t('errors.tooMany', { max: MAX_PHOTO_COUNT })} />
-      )}
-      {hintReason && <PhotoSourceHint reason={hintReason} />}
-      <View>
-        <ListRow
-          title={t('sources.camera')}
-          icon="camera-outline"
-          trailing={null}
-          disabled={isAtLimit || isRunning}
-          onPress={() => runAction(openCamera)}
-        />
-        <ListRow
-          title={t('sources.library')}
-          icon="image-multiple-outline"
-          trailing={null}
-          disabled={isAtLimit || isRunning}
-          onPress={() => runAction(openLibrary)}
-        />
-        {extraActions.map(({ label, icon, onPress }) => (
+    <OverlayScope>
+      <BottomSheet
+        title={extraActions.length > 0 ? t('addAttachment') : t('add')}
+        onClose={onClose}
+      >
+        {isAtLimit && (
+          <NoteBox text={t('errors.tooMany', { max: MAX_PHOTO_COUNT })} />
+        )}
+        {hintReason && <PhotoSourceHint reason={hintReason} />}
+        <View>
           <ListRow
-            key={label}
-            title={label}
-            icon={icon}
+            title={t('sources.camera')}
+            icon="camera-outline"
             trailing={null}
-            disabled={isRunning}
-            onPress={() => runAction(() => onPress().then(onClose))}
+            disabled={isAtLimit || isRunning}
+            onPress={() => runAction(openCamera)}
           />
-        ))}
-      </View>
-      {isRunning && (
-        <ActivityIndicator
-          aria-label={t('common:states.loading')}
-          color={COLORS.primary}
-        />
-      )}
-    </BottomSheet>
+          <ListRow
+            title={t('sources.library')}
+            icon="image-multiple-outline"
+            trailing={null}
+            disabled={isAtLimit || isRunning}
+            onPress={() => runAction(openLibrary)}
+          />
+          {extraActions.map(({ label, icon, onPress }) => (
+            <ListRow
+              key={label}
+              title={label}
+              icon={icon}
+              trailing={null}
+              disabled={isRunning}
+              onPress={() => runAction(() => runPicker(onPress).then(onClose))}
+            />
+          ))}
+        </View>
+        {isRunning && (
+          <ActivityIndicator
+            aria-label={t('common:states.loading')}
+            color={COLORS.primary}
+          />
+        )}
+      </BottomSheet>
+    </OverlayScope>
   );
 };
 

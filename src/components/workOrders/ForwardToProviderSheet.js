@@ -60,8 +60,6 @@ const ForwardToProviderSheet = ({
     navigation.navigate('Providers');
   };
 
-  // The picker replaces the form's Modal, because iOS cannot dismiss two nested
-  // ones at once, as handleOpenDirectory would.
   if (isPicking) {
     return (
       <ProviderPickerSheet
