@@ -11,38 +11,36 @@ const FONT_DIRECTORIES = [
   'src/assets/fonts',
   'node_modules/@react-native-vector-icons/material-design-icons/fonts',
 ];
-const FONT_NAMES = [
-  'Inter-Regular',
-  'Inter-SemiBold',
-  'Inter-Bold',
-  'Inter-ExtraBold',
-  'MaterialDesignIcons',
-];
+const BOLD_FONT_NAMES = ['Inter-SemiBold', 'Inter-Bold', 'Inter-ExtraBold'];
+const FONT_NAMES = ['Inter-Regular', ...BOLD_FONT_NAMES, 'MaterialDesignIcons'];
+// Inter has no Arabic. A browser picks the fallback's weight by fontWeight, which the app never sets.
+const ARABIC_BOLD_SOURCES =
+  "local('Noto Sans Arabic Bold'), local('Geeza Pro Bold'), local('Segoe UI Bold')";
 const PREVIEW_ORIGIN_PATTERN =
   /^http:\/\/(([\w-]+\.)?localhost|127\.0\.0\.1):\d+$/;
 
+function renderFontFaces() {
+  return [
+    ...FONT_NAMES.map(
+      name =>
+        `@font-face { font-family: ${name}; src: url(/fonts/${name}.ttf); }`,
+    ),
+    ...BOLD_FONT_NAMES.map(
+      name =>
+        `@font-face { font-family: ${name}; src: ${ARABIC_BOLD_SOURCES}; unicode-range: U+600-6FF; }`,
+    ),
+  ].join('\n');
+}
+
 function renderPage(apiUrl) {
-  const fontFaces = FONT_NAMES.map(
-    name =>
-      `@font-face { font-family: ${name}; src: url(/fonts/${name}.ttf); }`,
-  );
   return `<!doctype html>
 <html lang="en">
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <title>Domelda</title>
   <link rel="icon" href="data:,">
-  <style>
-    ${fontFaces.join('\n')}
-    html, body, #root { height: 100%; margin: 0; overflow: hidden; }
-    #root { display: flex; }
-    input, textarea { outline: none; }
-    textarea { field-sizing: content; }
-    /* react-native-web copies an inverted list's transform to its refresh control. */
-    div:has(> [data-testid="message-list"]) { transform: none !important; }
-    /* react-native-web ignores thumbColor while a Switch is on. */
-    div:has(+ input[role="switch"]) { background-color: white !important; }
-  </style>
+  <link rel="stylesheet" href="/preview.css">
+  <style>${renderFontFaces()}</style>
   <div id="root" data-api-url="${apiUrl}"></div>
   <script src="${PREVIEW_BUNDLE_PATH}?platform=web"></script>
 </html>`;
@@ -64,6 +62,9 @@ export async function startPreviewServer({ port, apiUrl, bundleMiddleware }) {
   for (const directory of FONT_DIRECTORIES) {
     app.use('/fonts', express.static(path.join(PROJECT_DIRECTORY, directory)));
   }
+  app.get('/preview.css', (request, response) =>
+    response.sendFile('preview/preview.css', { root: import.meta.dirname }),
+  );
   // A path without a file extension is a screen or a deep link.
   app.get(/^[^.]*$/, (request, response) => response.send(renderPage(apiUrl)));
   app.use(bundleMiddleware);

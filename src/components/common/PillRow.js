@@ -26,6 +26,7 @@ const PillRow = ({ pills, style }) => {
   return (
     <ScrollView
       ref={scrollViewRef}
+      testID="pill-row"
       horizontal
       role={isToolbar ? 'toolbar' : 'tablist'}
       keyboardShouldPersistTaps="handled"

@@ -54,6 +54,7 @@ const PhotoViewer = ({ photos, initialIndex, onClose }) => {
         // A rotation remounts the list at the current photo.
         key={width}
         ref={listRef}
+        testID="photo-pager"
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}
