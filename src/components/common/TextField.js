@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { COLORS, FONTS, SPACING, TYPOGRAPHY } from '../../constants/theme';
+import AppTextInput from './AppTextInput';
 import Field from './Field';
 import Icon from './Icon';
 import IconButton from './IconButton';
@@ -53,7 +54,7 @@ const TextField = ({
         ]}
       >
         {icon && <Icon name={icon} size={18} color={COLORS.placeholder} />}
-        <TextInput
+        <AppTextInput
           aria-label={label}
           multiline={multiline}
           secureTextEntry={isPassword && !isRevealed}

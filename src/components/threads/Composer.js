@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   COLORS,
   RADII,
@@ -13,6 +13,7 @@ import { useDraft, useDraftActions } from '../../hooks/useDrafts';
 import { useSendMessage } from '../../hooks/useOfflineQueue';
 import { useCurrentUser } from '../../hooks/useSession';
 import { getErrorText } from '../../utils/errorText';
+import AppTextInput from '../common/AppTextInput';
 import ErrorMessage from '../common/ErrorMessage';
 import FontScaleLimit from '../common/FontScaleLimit';
 import IconButton from '../common/IconButton';
@@ -73,7 +74,7 @@ const Composer = ({ thread, answeredSequenceNumber, onSent }) => {
           onPress={() => setIsAttaching(true)}
         />
         <View style={[styles.field, isNote && styles.noteField]}>
-          <TextInput
+          <AppTextInput
             maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
             multiline
             aria-label={t('composer.label')}

@@ -53,7 +53,7 @@ function getPreview(t, { thread, draftText, currentUser }) {
 
 // One line: the thread's newest message in the reader's language, and its unread count.
 const ThreadPreview = ({ thread }) => {
-  const { t } = useTranslation('threads');
+  const { t, i18n } = useTranslation('threads');
   const currentUser = useCurrentUser();
   const draftText = useDraft(thread.id, draft => draft.text.trim());
   const { text, language, label, icon } = getPreview(t, {
@@ -68,6 +68,7 @@ const ThreadPreview = ({ thread }) => {
       {label && (
         <AppText
           color={COLORS.textSecondary}
+          language={i18n.language}
           numberOfLines={1}
           style={styles.label}
         >
