@@ -56,6 +56,8 @@ export const TYPOGRAPHY = {
   chip: { fontFamily: FONTS.bold, fontSize: 11, lineHeight: 16 },
 };
 
+export const MAX_FONT_SCALES = { compact: 1.2, regular: 1.4 };
+
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 
 export const RADII = {

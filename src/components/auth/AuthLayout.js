@@ -6,7 +6,7 @@ import {
   View,
 } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { COLORS, RADII, SPACING } from '../../constants/theme';
+import { COLORS, MAX_FONT_SCALES, RADII, SPACING } from '../../constants/theme';
 import AppText from '../common/AppText';
 import Gradient from '../common/Gradient';
 import Icon from '../common/Icon';
@@ -28,7 +28,7 @@ const AuthLayout = ({ title, titleVariant = 'display', message, children }) => {
             <AppText
               role="heading"
               variant={titleVariant}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={MAX_FONT_SCALES.regular}
             >
               {title}
             </AppText>

@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
 import AppText from './AppText';
 import DiscardPrompt from './DiscardPrompt';
+import FontScaleLimit from './FontScaleLimit';
 import IconButton from './IconButton';
 import ScrollContent from './ScrollContent';
 import SheetModal from './SheetModal';
@@ -46,14 +47,16 @@ const BottomSheet = ({
       onRequestClose={handleRequestClose}
     >
       <View style={styles.header}>
-        <AppText
-          role="heading"
-          variant="heading"
-          numberOfLines={3}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
+        <FontScaleLimit variant="regular">
+          <AppText
+            role="heading"
+            variant="heading"
+            numberOfLines={3}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+        </FontScaleLimit>
         <IconButton
           icon="close"
           label={t('actions.close')}
@@ -68,7 +71,11 @@ const BottomSheet = ({
           {children}
         </ScrollContent>
       )}
-      {footerContent && <View style={styles.footer}>{footerContent}</View>}
+      {footerContent && (
+        <FontScaleLimit variant="regular">
+          <View style={styles.footer}>{footerContent}</View>
+        </FontScaleLimit>
+      )}
     </SheetModal>
   );
 };

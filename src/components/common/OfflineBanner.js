@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import FontScaleLimit from './FontScaleLimit';
 import IconRow from './IconRow';
 
 const OfflineBanner = () => {
@@ -13,13 +14,15 @@ const OfflineBanner = () => {
   }
   return (
     <View aria-live="polite" style={styles.banner}>
-      <IconRow
-        icon="cloud-off-outline"
-        color={COLORS.onPrimary}
-        weight="semiBold"
-      >
-        {t('offline.banner')}
-      </IconRow>
+      <FontScaleLimit>
+        <IconRow
+          icon="cloud-off-outline"
+          color={COLORS.onPrimary}
+          weight="semiBold"
+        >
+          {t('offline.banner')}
+        </IconRow>
+      </FontScaleLimit>
     </View>
   );
 };

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, CONTENT_COLUMN, SIZES, SPACING } from '../../constants/theme';
+import FontScaleLimit from './FontScaleLimit';
 import OfflineBanner from './OfflineBanner';
 import ScreenHeader from './ScreenHeader';
 
@@ -51,7 +52,11 @@ const Screen = ({
       >
         <OfflineBanner />
         <View style={styles.content}>{children}</View>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <FontScaleLimit variant="regular">
+            <View style={styles.footer}>{footer}</View>
+          </FontScaleLimit>
+        )}
       </View>
     </KeyboardAvoidingView>
   );

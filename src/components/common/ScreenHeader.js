@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   COLORS,
   CONTENT_COLUMN,
+  MAX_FONT_SCALES,
   RADII,
   SIZES,
   SPACING,
@@ -10,9 +11,6 @@ import {
 import AppText from './AppText';
 import Gradient from './Gradient';
 import IconButton from './IconButton';
-
-// The header does not scroll, so at 200% it would leave little room for content.
-const MAX_FONT_SCALE = 1.4;
 
 const ScreenHeader = ({
   title,
@@ -31,7 +29,7 @@ const ScreenHeader = ({
   const textProps = {
     color: COLORS.onPrimary,
     numberOfLines: 2,
-    maxFontSizeMultiplier: MAX_FONT_SCALE,
+    maxFontSizeMultiplier: MAX_FONT_SCALES.regular,
   };
 
   return (

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme';
 import AppText from './AppText';
+import FontScaleLimit from './FontScaleLimit';
 import Icon from './Icon';
 import TextLink from './TextLink';
 
@@ -19,24 +20,30 @@ const ToastMessage = ({ type, text, onRetry, onHide }) => {
   };
 
   return (
-    <View role="alert" style={styles.toast}>
-      <Icon name={ICONS[type]} color={COLORS.onPrimary} />
-      <AppText
-        variant="small"
-        weight="semiBold"
-        color={COLORS.onPrimary}
-        style={styles.text}
-      >
-        {text}
-      </AppText>
-      {onRetry && (
-        <TextLink
-          label={t('actions.retry')}
-          color={COLORS.onPrimarySecondary}
-          onPress={handleRetry}
-        />
-      )}
-    </View>
+    <FontScaleLimit variant="regular">
+      <View role="alert" style={styles.toast}>
+        <View style={styles.message}>
+          {' '}
+          <Icon name={ICONS[type]} color={COLORS.onPrimary} />
+          <AppText
+            variant="small"
+            weight="semiBold"
+            color={COLORS.onPrimary}
+            style={styles.text}
+          >
+            {text}
+          </AppText>
+        </View>{' '}
+        {onRetry && (
+          <TextLink
+            label={t('actions.retry')}
+            color={COLORS.onPrimarySecondary}
+            style={styles.retryLink}
+            onPress={handleRetry}
+          />
+        )}
+      </View>
+    </FontScaleLimit>
   );
 };
 
@@ -47,12 +54,12 @@ const styles = StyleSheet.create({
     width: '92%',
     maxWidth: SIZES.maxContentWidth,
     minHeight: SIZES.control,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
+    justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.card,
     backgroundColor: COLORS.banner,
   },
-  text: { flex: 1, minWidth: '45%', paddingVertical: SPACING.md },
+  message: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1, paddingVertical: SPACING.md },
+  retryLink: { alignSelf: 'flex-end', marginTop: -SPACING.lg },
 });

@@ -4,6 +4,7 @@ import Svg, { Rect } from 'react-native-svg';
 import { COLORS, SPACING } from '../../constants/theme';
 import { formatLocation } from '../../utils/formatters';
 import AppText from '../common/AppText';
+import FontScaleLimit from '../common/FontScaleLimit';
 import Touchable from '../common/Touchable';
 
 const BAR_HEIGHT = 16;
@@ -23,9 +24,15 @@ const PropertyBar = ({ propertyName, count, maxCount, onPress }) => {
       style={styles.row}
       onPress={onPress}
     >
-      <AppText variant="small" color={COLORS.textSecondary} style={styles.name}>
-        {formatLocation({ propertyName })}
-      </AppText>
+      <FontScaleLimit variant="regular">
+        <AppText
+          variant="small"
+          color={COLORS.textSecondary}
+          style={styles.name}
+        >
+          {formatLocation({ propertyName })}
+        </AppText>
+      </FontScaleLimit>
       <View style={[styles.row, styles.track]}>
         <View style={[styles.bar, { width }]}>
           <Svg width="100%" height={BAR_HEIGHT}>

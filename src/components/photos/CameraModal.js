@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 import { useDevice } from '../../hooks/useDevice';
 import Button from '../common/Button';
+import FontScaleLimit from '../common/FontScaleLimit';
 import { showWarningToast } from '../common/toast';
 import FullScreenModal from './FullScreenModal';
 import ShutterButton from './ShutterButton';
@@ -23,7 +24,7 @@ const CameraModal = ({ onUsePhoto, onUnavailable, onClose }) => {
   };
 
   const footer = photoUri ? (
-    <>
+    <FontScaleLimit>
       <Button
         variant="secondary"
         label={t('camera.retake')}
@@ -35,7 +36,7 @@ const CameraModal = ({ onUsePhoto, onUnavailable, onClose }) => {
         onPress={() => onUsePhoto(photoUri)}
         style={styles.fill}
       />
-    </>
+    </FontScaleLimit>
   ) : (
     <ShutterButton onPress={takePhoto} />
   );

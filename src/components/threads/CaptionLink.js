@@ -2,7 +2,9 @@ import { StyleSheet } from 'react-native';
 import { SIZES, TYPOGRAPHY } from '../../constants/theme';
 import TextLink from '../common/TextLink';
 
-// Takes the height of one caption line; its touch target extends beyond that.
+const TARGET_PADDING = (SIZES.touchTarget - TYPOGRAPHY.caption.lineHeight) / 2;
+
+// Takes the height of its text; its touch target extends beyond that.
 const CaptionLink = linkProps => (
   <TextLink variant="caption" style={styles.link} {...linkProps} />
 );
@@ -10,7 +12,5 @@ const CaptionLink = linkProps => (
 export default CaptionLink;
 
 const styles = StyleSheet.create({
-  link: {
-    marginVertical: (TYPOGRAPHY.caption.lineHeight - SIZES.touchTarget) / 2,
-  },
+  link: { marginVertical: -TARGET_PADDING, paddingVertical: TARGET_PADDING },
 });

@@ -24,9 +24,6 @@ import { getDraftErrorText } from './draftValidation';
 import RecipientLine from './RecipientLine';
 import { usePdfPicker } from './usePdfPicker';
 
-// Keeps the placeholder on one line.
-const MAX_INPUT_FONT_SCALE = 1.3;
-
 // The only part of a thread that subscribes to its draft, so typing re-renders no message.
 const Composer = ({ thread, answeredSequenceNumber, onSent }) => {
   const { t } = useTranslation('threads');
@@ -59,45 +56,44 @@ const Composer = ({ thread, answeredSequenceNumber, onSent }) => {
     <ComposerBar isNote={isNote}>
       <FontScaleLimit>
         <RecipientLine thread={thread} />
-      </FontScaleLimit>
-      <DraftAttachments
-        threadId={thread.id}
-        photos={draft.photos}
-        files={draft.files}
-      />
-      <ErrorMessage text={draftErrorText ?? sendErrorText} />
-      <View style={styles.controls}>
-        <IconButton
-          icon="camera-outline"
-          label={t('composer.attach')}
-          style={styles.attachButton}
-          onPress={() => setIsAttaching(true)}
+        <DraftAttachments
+          threadId={thread.id}
+          photos={draft.photos}
+          files={draft.files}
         />
-        <View style={[styles.field, isNote && styles.noteField]}>
-          <AppTextInput
-            maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
-            multiline
-            aria-label={t('composer.label')}
-            placeholder={t(
-              `composer.placeholder.${isNote ? 'internal' : role}`,
-            )}
-            placeholderTextColor={COLORS.textSecondary}
-            value={draft.text}
-            onChangeText={text => updateDraft(thread.id, { text })}
-            style={styles.input}
+        <ErrorMessage text={draftErrorText ?? sendErrorText} />
+        <View style={styles.controls}>
+          <IconButton
+            icon="camera-outline"
+            label={t('composer.attach')}
+            style={styles.attachButton}
+            onPress={() => setIsAttaching(true)}
           />
-          {draft.text === '' && (
-            <IconButton {...pdfAction} style={styles.pdfButton} />
-          )}
+          <View style={[styles.field, isNote && styles.noteField]}>
+            <AppTextInput
+              multiline
+              aria-label={t('composer.label')}
+              placeholder={t(
+                `composer.placeholder.${isNote ? 'internal' : role}`,
+              )}
+              placeholderTextColor={COLORS.textSecondary}
+              value={draft.text}
+              onChangeText={text => updateDraft(thread.id, { text })}
+              style={styles.input}
+            />
+            {draft.text === '' && (
+              <IconButton {...pdfAction} style={styles.pdfButton} />
+            )}
+          </View>
+          <IconButton
+            icon="send"
+            variant="primary"
+            label={t('composer.send')}
+            disabled={Boolean(draftErrorText)}
+            onPress={handleSend}
+          />
         </View>
-        <IconButton
-          icon="send"
-          variant="primary"
-          label={t('composer.send')}
-          disabled={Boolean(draftErrorText)}
-          onPress={handleSend}
-        />
-      </View>
+      </FontScaleLimit>
       {isAttaching && (
         <PhotoSourceSheet
           draftKey={thread.id}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useDraft } from '../../hooks/useDrafts';
 import Button from '../common/Button';
+import FontScaleLimit from '../common/FontScaleLimit';
 import IconRow from '../common/IconRow';
 import ComposerBar from './ComposerBar';
 import { useCopyText } from './useCopyText';
@@ -15,18 +16,20 @@ const ReadOnlyNotice = ({ threadId }) => {
 
   return (
     <ComposerBar>
-      <IconRow icon="archive-lock-outline" style={styles.notice}>
-        {t('readOnly.notice')}
-      </IconRow>
-      {draftText !== '' && (
-        <Button
-          isCompact
-          variant="secondary"
-          icon="content-copy"
-          label={t('readOnly.copyDraft')}
-          onPress={() => copyText(draftText)}
-        />
-      )}
+      <FontScaleLimit>
+        <IconRow icon="archive-lock-outline" style={styles.notice}>
+          {t('readOnly.notice')}
+        </IconRow>
+        {draftText !== '' && (
+          <Button
+            isCompact
+            variant="secondary"
+            icon="content-copy"
+            label={t('readOnly.copyDraft')}
+            onPress={() => copyText(draftText)}
+          />
+        )}
+      </FontScaleLimit>
     </ComposerBar>
   );
 };

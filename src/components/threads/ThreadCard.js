@@ -42,7 +42,7 @@ const ThreadCard = ({ thread, onPress }) => {
       <View style={styles.texts}>
         <View style={styles.line}>
           <View style={[styles.line, styles.party]}>
-            <AppText weight="bold" numberOfLines={1} style={styles.truncated}>
+            <AppText weight="bold" numberOfLines={2} style={styles.truncated}>
               {getThreadName(thread)}
             </AppText>
             {role === 'manager' && (

@@ -87,9 +87,11 @@ const ThreadLayout = ({
           style={styles.collapseButton}
           onPress={() => setSummaryState('collapsed')}
         >
-          <AppText variant="caption" weight="bold" color={COLORS.link}>
-            {t('summary.hide')}
-          </AppText>
+          <FontScaleLimit>
+            <AppText variant="caption" weight="bold" color={COLORS.link}>
+              {t('summary.hide')}
+            </AppText>
+          </FontScaleLimit>
           <Icon name="chevron-up" size={16} color={COLORS.link} />
         </Touchable>
       )}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useThreads } from '../../hooks/useThreads';
+import FontScaleLimit from '../common/FontScaleLimit';
 import IconButton from '../common/IconButton';
 import PillRow from '../common/PillRow';
 import AddResidentSheet from './AddResidentSheet';
@@ -26,7 +27,9 @@ const ThreadTabs = ({ ticket, threadId, extraPills = [], onSelectThread }) => {
 
   return (
     <View style={styles.row}>
-      <PillRow pills={[...threadPills, ...extraPills]} style={styles.pills} />
+      <FontScaleLimit>
+        <PillRow pills={[...threadPills, ...extraPills]} style={styles.pills} />
+      </FontScaleLimit>
       {ticket.status !== 'closed' && (
         <IconButton
           requiresNetwork

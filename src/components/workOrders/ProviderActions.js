@@ -5,6 +5,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUpdateWorkOrder } from '../../hooks/useWorkOrders';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
+import FontScaleLimit from '../common/FontScaleLimit';
 import Row from '../common/Row';
 import { useIsKeyboardVisible } from '../threads/useIsKeyboardVisible';
 
@@ -33,30 +34,32 @@ const ProviderActions = ({ workOrder, style, onSelectFinalStatus }) => {
     return null;
   }
   return (
-    <View style={style}>
-      <Row>
-        {buttons.map(({ status, variant }) => (
-          <Button
-            key={status}
-            isCompact
-            variant={variant}
-            label={t(`actions.${status}`)}
-            disabled={!isOnline}
-            style={styles.button}
-            onPress={() => handleSelectStatus(status)}
-          />
-        ))}
-      </Row>
-      {!isOnline && (
-        <AppText
-          variant="caption"
-          color={COLORS.textSecondary}
-          style={styles.hint}
-        >
-          {t('common:offline.actionDisabled')}
-        </AppText>
-      )}
-    </View>
+    <FontScaleLimit>
+      <View style={style}>
+        <Row>
+          {buttons.map(({ status, variant }) => (
+            <Button
+              key={status}
+              isCompact
+              variant={variant}
+              label={t(`actions.${status}`)}
+              disabled={!isOnline}
+              style={styles.button}
+              onPress={() => handleSelectStatus(status)}
+            />
+          ))}
+        </Row>
+        {!isOnline && (
+          <AppText
+            variant="caption"
+            color={COLORS.textSecondary}
+            style={styles.hint}
+          >
+            {t('common:offline.actionDisabled')}
+          </AppText>
+        )}
+      </View>
+    </FontScaleLimit>
   );
 };
 
