@@ -10,15 +10,24 @@ export const QUERY_TIMEOUT_MS = 10_000;
 // A due date is a calendar date; pg would parse it into a Date in the local time zone.
 pg.types.setTypeParser(pg.types.builtins.DATE, value => value);
 
-function convertToSnakeCase(identifier) {
-  return identifier.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
+// Identifiers come from the source code, so the cache is bounded.
+function memoizeConversion(convertIdentifier) {
+  const cache = new Map();
+  return identifier => {
+    if (!cache.has(identifier)) {
+      cache.set(identifier, convertIdentifier(identifier));
+    }
+    return cache.get(identifier);
+  };
 }
 
-function convertToCamelCase(identifier) {
-  return identifier.replace(/_([a-z])/g, (match, letter) =>
-    letter.toUpperCase(),
-  );
-}
+const convertToSnakeCase = memoizeConversion(identifier =>
+  identifier.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`),
+);
+
+const convertToCamelCase = memoizeConversion(identifier =>
+  identifier.replace(/_([a-z])/g, (match, letter) => letter.toUpperCase()),
+);
 
 function convertRows(rows) {
   const namePairs = Object.keys(rows[0] ?? {}).map(columnName => [

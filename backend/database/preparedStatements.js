@@ -5,19 +5,18 @@ export const MAX_STATEMENT_COUNT = 250;
 // its plan. Planning takes longer than running for most of this server's queries.
 export function enablePreparedStatements(database) {
   const namesBySql = new Map();
-  database.on('start', query => {
-    if (query.queryContext()?.isPlanReuseDisabled) {
-      return;
-    }
-    const { sql, bindings = [] } = query.toSQL();
-    // SQL without bindings may hold several commands, which cannot be prepared.
-    if (bindings.length === 0) {
+  // The event has the compiled query, whose `options` knex then passes to pg.
+  database.on('query', ({ sql, bindings, options, queryContext }) => {
+    // A schema query has no options. SQL without bindings may hold several
+    // commands, which cannot be prepared.
+    const isPreparable = options && bindings.length > 0;
+    if (!isPreparable || queryContext?.isPlanReuseDisabled) {
       return;
     }
     if (!namesBySql.has(sql) && namesBySql.size < MAX_STATEMENT_COUNT) {
       namesBySql.set(sql, `statement_${namesBySql.size}`);
     }
-    query.options({ name: namesBySql.get(sql) });
+    options.name = namesBySql.get(sql);
   });
 }
 

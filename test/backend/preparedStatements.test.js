@@ -59,6 +59,12 @@ test('SQL with several commands runs unprepared', async () => {
   assert.equal(statementCount, 0);
 });
 
+test('a schema query runs unprepared', async () => {
+  await assert.doesNotReject(
+    countPreparedStatements(database => [database.schema.hasTable('tickets')]),
+  );
+});
+
 test('the number of prepared statements is bounded', async () => {
   const statementCount = await countPreparedStatements(database =>
     Array.from({ length: MAX_STATEMENT_COUNT + 1 }, (item, index) =>
