@@ -10,8 +10,6 @@ const ADD_JOBS_SQL = `
 // A job is { name, payload, delaySeconds?, maxAttempts?, priority?, key? }. A job
 // with the key of a waiting job replaces that job's payload and keeps its time.
 // The keys within `jobs` must be distinct.
-export async function insertJobs(database, jobs) {
-  if (jobs.length > 0) {
-    await database.raw(ADD_JOBS_SQL, [JSON.stringify(jobs)]);
-  }
+export function insertJobs(database, jobs) {
+  return database.raw(ADD_JOBS_SQL, [JSON.stringify(jobs)]);
 }

@@ -1,3 +1,7 @@
+const INSERT_PENDING_SQL = `
+  insert into pending_message_emails (thread_id, message_id, user_id)
+  select ?, ?, unnest(?::uuid[]) on conflict do nothing`;
+
 const DELETE_READ_SQL = `
   delete from pending_message_emails as pending using messages, thread_reads
   where pending.user_id = :userId and pending.thread_id = :threadId
@@ -13,17 +17,12 @@ const CLAIM_SQL = `
   where ${UNCLAIMED_CONDITION_SQL} and exists (
     select from pending_message_emails where ${UNCLAIMED_CONDITION_SQL} and message_id = :batchId)`;
 
-export async function insertPendingMessageEmails(
+export function insertPendingMessageEmails(
   database,
   { threadId, messageId },
   userIds,
 ) {
-  if (userIds.length > 0) {
-    await database('pendingMessageEmails')
-      .insert(userIds.map(userId => ({ userId, threadId, messageId })))
-      .onConflict()
-      .ignore();
-  }
+  return database.raw(INSERT_PENDING_SQL, [threadId, messageId, userIds]);
 }
 
 // A batch is { userId, threadId, batchId }, where batchId is the id of a message.

@@ -1,4 +1,5 @@
 import { fetchPage } from '../database/pagination.js';
+import { advanceThread, incrementUnreadCounts } from './threadStateModel.js';
 import { buildTranslationsSql } from './translationSql.js';
 import { filterVisibleThreads } from './visibility.js';
 
@@ -45,6 +46,19 @@ export function findMessagePage(database, user, threadId, page) {
   );
 }
 
-export function insertMessage(database, message) {
-  return database('messages').insert(message);
+// Returns the writes, for deferWrites, that append the message to its thread.
+export function buildMessageWrites(
+  database,
+  message,
+  { readers, answeredSequenceNumber },
+) {
+  const numberedMessage = {
+    ...message,
+    sequenceNumber: database.raw('(select last_sequence_number from thread)'),
+  };
+  return {
+    thread: advanceThread(database, message, answeredSequenceNumber),
+    newMessage: database('messages').insert(numberedMessage),
+    unreadCounts: incrementUnreadCounts(database, numberedMessage, readers),
+  };
 }

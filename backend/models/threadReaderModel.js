@@ -6,21 +6,34 @@ export const PROVIDER_ACCOUNT_LANGUAGE_SQL = `(
     and accounts.active and accounts.joined_at is not null
   order by accounts.joined_at limit 1)`;
 
-const THREAD_READERS_SQL = `
-  select users.id as user_id, users.role, organisations.manager_language as language
-  from users join organisations on organisations.id = users.org_id
-  where users.org_id = :orgId and users.role = 'manager' and users.active
-  union all
-  select id, role, language from users
-  where (id = :residentId or provider_id = :providerId) and active
-  union all
-  select null, 'provider', language from providers
-  where id = :providerId and ${PROVIDER_ACCOUNT_LANGUAGE_SQL} is null`;
-
-// Returns { userId, role, language } for everyone who reads the thread.
+// A subquery for { userId, role, language } of everyone who reads `threads`, as JSON.
 // userId is null for a provider that has no account.
-export function listThreadReaders(database, { orgId, residentId, providerId }) {
-  return database.raw(THREAD_READERS_SQL, { orgId, residentId, providerId });
+export const THREAD_READERS_SQL = `(
+  select coalesce(json_agg(reader), '[]') from (
+    select users.id as "userId", users.role, organisations.manager_language as language
+    from users join organisations on organisations.id = users.org_id
+    where users.org_id = threads.org_id and users.role = 'manager' and users.active
+    union all
+    select id, role, language from users
+    where (id = threads.resident_id or provider_id = threads.provider_id) and active
+    union all
+    select null, 'provider', language from providers
+    where id = threads.provider_id and ${PROVIDER_ACCOUNT_LANGUAGE_SQL} is null) as reader)`;
+
+const LIST_READERS_SQL = `
+  select ${THREAD_READERS_SQL} as readers
+  from (values (?::uuid, ?::uuid, ?::uuid)) as threads(org_id, resident_id, provider_id)`;
+
+export async function listThreadReaders(
+  database,
+  { orgId, residentId, providerId },
+) {
+  const [{ readers }] = await database.raw(LIST_READERS_SQL, [
+    orgId,
+    residentId,
+    providerId,
+  ]);
+  return readers;
 }
 
 // An author does not need a translation of their own text.

@@ -2,22 +2,30 @@ import { disablePlanReuse } from '../database/preparedStatements.js';
 
 // A thread's sequence, needs-reply and unread state. The caller of a write holds the ticket's lock.
 
-const ALLOCATE_SEQUENCE_NUMBER_SQL = `
-  update threads set last_sequence_number = last_sequence_number + 1, last_activity_at = :createdAt,
-    needs_reply_since = coalesce(needs_reply_since, :needsReplySince)
-  where id = :threadId returning last_sequence_number`;
-
+// least() ignores a null, which therefore answers every message.
 const ANSWERED_SEQUENCE_NUMBER_SQL =
-  'greatest(answered_sequence_number, least(:sequenceNumber, last_sequence_number))';
+  'greatest(answered_sequence_number, least(:answeredSequenceNumber, last_sequence_number))';
 
-const MARK_ANSWERED_SQL = `
-  update threads set answered_sequence_number = ${ANSWERED_SEQUENCE_NUMBER_SQL},
-    needs_reply_since = (
-      select created_at from messages
-      where thread_id = threads.id and author_role <> 'manager'
-        and sequence_number > ${ANSWERED_SEQUENCE_NUMBER_SQL}
-      order by sequence_number limit 1)
-  where id = :threadId and needs_reply_since is not null`;
+const SET_ANSWERED_SQL = `
+  answered_sequence_number = ${ANSWERED_SEQUENCE_NUMBER_SQL},
+  needs_reply_since = case when needs_reply_since is not null then (
+    select created_at from messages
+    where thread_id = threads.id and author_role <> 'manager'
+      and sequence_number > ${ANSWERED_SEQUENCE_NUMBER_SQL}
+    order by sequence_number limit 1) end`;
+
+const SET_NEEDS_REPLY_SQL =
+  'needs_reply_since = coalesce(needs_reply_since, :createdAt)';
+
+// A reader without a row has neither read nor written any earlier message.
+const INCREMENT_UNREAD_COUNTS_SQL = `
+  insert into thread_reads (thread_id, last_message_at, user_id, user_role, unread_count)
+  select :threadId, :createdAt, "userId", role,
+    :sequenceNumber - cast("userId" = :authorId as integer)
+  from json_to_recordset(:readers) as reader("userId" uuid, role text)
+  where "userId" is not null
+  on conflict (thread_id, user_id) do update set last_message_at = excluded.last_message_at,
+    unread_count = thread_reads.unread_count + cast(thread_reads.user_id <> :authorId as integer)`;
 
 const MARK_READ_SQL = `
   insert into thread_reads
@@ -31,23 +39,27 @@ const MARK_READ_SQL = `
     where excluded.read_sequence_number > thread_reads.read_sequence_number
   returning thread_id`;
 
-// A message of the other party starts the needs-reply clock unless it is running.
-export async function allocateSequenceNumber(
+// Returns [{ lastSequenceNumber }], the number of the new message. A manager's message
+// answers the thread; one of the other party starts the needs-reply clock unless it is running.
+export function advanceThread(
   database,
   { threadId, authorRole, createdAt },
+  answeredSequenceNumber = null,
 ) {
-  const needsReplySince = authorRole === 'manager' ? null : createdAt;
-  const [thread] = await database.raw(ALLOCATE_SEQUENCE_NUMBER_SQL, {
-    threadId,
-    createdAt,
-    needsReplySince,
-  });
-  return thread.lastSequenceNumber;
+  return database.raw(
+    `update threads set last_sequence_number = last_sequence_number + 1, last_activity_at = :createdAt,
+      ${authorRole === 'manager' ? SET_ANSWERED_SQL : SET_NEEDS_REPLY_SQL}
+    where id = :threadId returning last_sequence_number`,
+    { threadId, createdAt, answeredSequenceNumber },
+  );
 }
 
 // A resident's new ticket counts as message 0, so every call answers it.
-export function markThreadAnswered(database, threadId, sequenceNumber) {
-  return database.raw(MARK_ANSWERED_SQL, { threadId, sequenceNumber });
+export function markThreadAnswered(database, threadId, answeredSequenceNumber) {
+  return database.raw(
+    `update threads set ${SET_ANSWERED_SQL} where id = :threadId`,
+    { threadId, answeredSequenceNumber },
+  );
 }
 
 export function clearNeedsReply(database, ticketId) {
@@ -56,28 +68,15 @@ export function clearNeedsReply(database, ticketId) {
     .update({ needsReplySince: null });
 }
 
-// A reader without a row has neither read nor written any earlier message.
 export function incrementUnreadCounts(database, message, readers) {
   const { threadId, authorId, sequenceNumber, createdAt } = message;
-  const rows = readers
-    .filter(({ userId }) => userId !== null)
-    .map(({ userId, role }) => ({
-      threadId,
-      userId,
-      userRole: role,
-      unreadCount: userId === authorId ? sequenceNumber - 1 : sequenceNumber,
-      lastMessageAt: createdAt,
-    }));
-  return database('threadReads')
-    .insert(rows)
-    .onConflict(['threadId', 'userId'])
-    .merge({
-      unreadCount: database.raw(
-        'thread_reads.unread_count + (thread_reads.user_id <> ?)::integer',
-        [authorId],
-      ),
-      lastMessageAt: createdAt,
-    });
+  return database.raw(INCREMENT_UNREAD_COUNTS_SQL, {
+    threadId,
+    authorId,
+    sequenceNumber,
+    createdAt,
+    readers: JSON.stringify(readers),
+  });
 }
 
 // Returns whether the marker moved; it only moves forward.

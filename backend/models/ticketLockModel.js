@@ -1,4 +1,5 @@
 import { OPEN_TICKET_STATUSES } from '@domelda/domain';
+import { THREAD_READERS_SQL } from './threadReaderModel.js';
 import {
   filterVisibleThreads,
   filterVisibleTickets,
@@ -36,6 +37,14 @@ export function lockTicketOfThread(database, user, threadId) {
       'threads.providerId',
       'tickets.status as ticketStatus',
     );
+}
+
+// Also returns who gets a new message: the thread's readers and the ticket's assigneeId.
+export function lockTicketForMessage(database, user, threadId) {
+  return lockTicketOfThread(database, user, threadId).select(
+    'tickets.assigneeId',
+    database.raw(`${THREAD_READERS_SQL} as readers`),
+  );
 }
 
 export function lockTicketOfWorkOrder(database, user, workOrderId) {

@@ -6,6 +6,7 @@ import {
 import { filterByStatuses, filterByValues } from '../database/filters.js';
 import { fetchPage } from '../database/pagination.js';
 import { filterBySearch } from '../database/search.js';
+import { buildSearchWords } from './ticketSearchModel.js';
 import {
   buildTranslatedTextSql,
   buildTranslationsSql,
@@ -49,6 +50,12 @@ const DETAIL_COLUMNS_SQL = `
   threads.id as thread_id, ${TICKET_ADDRESS_SQL} as address,
   ${buildTranslationsSql('title', 'tickets.id')} as title_translations,
   ${buildTranslationsSql('description', 'tickets.id')} as description_translations`;
+
+// The row lock is held until the commit, so ticket numbers have no gaps.
+const ALLOCATE_NUMBER_SQL = `
+  insert into ticket_counters (org_id, last_number) values (?, 1)
+  on conflict (org_id) do update set last_number = ticket_counters.last_number + 1
+  returning last_number`;
 
 function selectTicketSummaries(database, user) {
   return database('tickets')
@@ -102,18 +109,21 @@ export function findTicketPage(database, user, filters) {
   return fetchPage(query, NEWEST_FIRST, filters);
 }
 
-// The row lock is held until the commit, so ticket numbers have no gaps.
-export async function allocateTicketNumber(database, orgId) {
-  const [{ lastNumber }] = await database('ticketCounters')
-    .insert({ orgId, lastNumber: 1 })
-    .onConflict('orgId')
-    .merge({ lastNumber: database.raw('ticket_counters.last_number + 1') })
-    .returning('lastNumber');
-  return lastNumber;
-}
-
-export function insertTicket(database, ticket) {
-  return database('tickets').insert(ticket);
+// Returns the writes, for deferWrites, that insert the ticket with the next number.
+export function buildTicketWrites(database, ticket, reporterName) {
+  return {
+    counter: database.raw(ALLOCATE_NUMBER_SQL, [ticket.orgId]),
+    newTicket: database('tickets').insert({
+      ...ticket,
+      number: database.raw('(select last_number from counter)'),
+      searchText: database.raw(
+        "(select '#' || last_number || ' ' || ? from counter)",
+        [buildSearchWords({ title: ticket.title, reporterName })],
+      ),
+      updatedAt: ticket.createdAt,
+      lastActivityAt: ticket.createdAt,
+    }),
+  };
 }
 
 export function updateTicketFields(database, ticketId, fields) {

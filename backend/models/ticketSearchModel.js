@@ -2,13 +2,13 @@ import { buildSearchText } from '@domelda/domain';
 
 const BATCH_SIZE = 1000;
 
-export function buildTicketSearchText({
-  number,
-  title,
-  managerTitle,
-  reporterName,
-}) {
-  return buildSearchText(`#${number}`, title, managerTitle, reporterName);
+export function buildSearchWords({ title, managerTitle, reporterName }) {
+  return buildSearchText(title, managerTitle, reporterName);
+}
+
+// buildTicketWrites adds the same prefix in SQL, where it allocates the number.
+export function buildTicketSearchText(ticket) {
+  return `#${ticket.number} ${buildSearchWords(ticket)}`;
 }
 
 function selectSearchSources(database, conditions) {

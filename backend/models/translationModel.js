@@ -2,9 +2,9 @@ import { OPEN_TICKET_STATUSES } from '@domelda/domain';
 
 // One JSON parameter holds any number of rows.
 const INSERT_TRANSLATIONS_SQL = `
-  insert into translations (source_id, source_type, language, ticket_id)
+  insert into translations (id, source_id, source_type, language, ticket_id)
   select * from json_to_recordset(?)
-    as translation("sourceId" uuid, "sourceType" text, language text, "ticketId" uuid)
+    as translation(id uuid, "sourceId" uuid, "sourceType" text, language text, "ticketId" uuid)
   on conflict (source_id, source_type, language) do nothing
   returning id`;
 
@@ -22,26 +22,17 @@ const ACTIVE_JOB_KEYS_SQL = `
   select key from graphile_worker.jobs
   where key is not null and (attempts < max_attempts or locked_at is not null)`;
 
-async function queryTranslationIds(database, sql, rows) {
-  if (rows.length === 0) {
-    return [];
-  }
-  const translations = await database.raw(sql, [JSON.stringify(rows)]);
-  return translations.map(({ id }) => id);
-}
-
-// A row is { sourceType, sourceId, language, ticketId }. Returns the ids of those that were new.
+// A row is { id, sourceType, sourceId, language, ticketId }. Returns { id } of those that were new.
 export function insertMissingTranslations(database, rows) {
-  return queryTranslationIds(database, INSERT_TRANSLATIONS_SQL, rows);
+  return database.raw(INSERT_TRANSLATIONS_SQL, [JSON.stringify(rows)]);
 }
 
 // A selection is { sourceType, sourceId, language }. Returns the ids of the rows set to pending.
-export function resetFailedTranslations(database, selections) {
-  return queryTranslationIds(
-    database,
-    RESET_FAILED_TRANSLATIONS_SQL,
-    selections,
-  );
+export async function resetFailedTranslations(database, selections) {
+  const translations = await database.raw(RESET_FAILED_TRANSLATIONS_SQL, [
+    JSON.stringify(selections),
+  ]);
+  return translations.map(({ id }) => id);
 }
 
 export async function updateTranslation(database, id, fields) {

@@ -1,30 +1,23 @@
 import { SOCKET_EVENTS } from '@domelda/domain';
-import { runAsOneStatement } from '../database/runAsOneStatement.js';
-import { insertMessage } from '../models/messageModel.js';
-import {
-  getTargetLanguages,
-  listThreadReaders,
-} from '../models/threadReaderModel.js';
-import {
-  allocateSequenceNumber,
-  incrementUnreadCounts,
-  markThreadAnswered,
-} from '../models/threadStateModel.js';
-import { lockTicketOfThread } from '../models/ticketLockModel.js';
+import { buildMessageWrites } from '../models/messageModel.js';
+import { getTargetLanguages } from '../models/threadReaderModel.js';
+import { lockTicketForMessage } from '../models/ticketLockModel.js';
 import { recordTicketActivity } from '../models/ticketModel.js';
 import { buildMessageEvent } from '../realtime/events.js';
 import { requireRecord } from '../utils/HttpError.js';
 import { assertAttachmentsUsable } from './attachments.js';
 import { detectLanguage } from './languageDetection.js';
-import { queueNotification } from './notificationQueue.js';
+import { queueDeliveries } from './notificationDispatch.js';
 import { assertTicketNotClosed } from './statusChanges.js';
-import { queueTranslations } from './translationQueue.js';
+import { queueFirstTranslations } from './translationQueue.js';
 import { buildMessageSource } from './translationSourceBuilders.js';
-import { createIdempotently } from './unitOfWork.js';
+import { createIdempotently, deferWrites } from './unitOfWork.js';
 
-// The caller holds the ticket's lock and queues the notification.
-export async function appendMessage(unitOfWork, author, thread, input) {
+// Defers its writes. `thread` includes its readers. The caller holds the ticket's
+// lock and queues the notification.
+export function appendMessage(unitOfWork, author, thread, input) {
   const { database } = unitOfWork;
+  const { readers } = thread;
   const text = input.text ?? '';
   const message = {
     id: input.id,
@@ -38,23 +31,14 @@ export async function appendMessage(unitOfWork, author, thread, input) {
     fileKeys: input.fileKeys,
     createdAt: new Date(),
   };
-  message.sequenceNumber = await allocateSequenceNumber(database, message);
-  const readers = await listThreadReaders(database, thread);
-  const writes = [
-    insertMessage(database, message),
-    recordTicketActivity(database, thread.ticketId),
-    incrementUnreadCounts(database, message, readers),
-  ];
-  if (author.role === 'manager') {
-    const answeredSequenceNumber =
-      input.answeredSequenceNumber ?? message.sequenceNumber;
-    writes.push(
-      markThreadAnswered(database, thread.id, answeredSequenceNumber),
-    );
-  }
-  await runAsOneStatement(database, writes);
-
-  await queueTranslations(
+  deferWrites(unitOfWork, {
+    ...buildMessageWrites(database, message, {
+      readers,
+      answeredSequenceNumber: input.answeredSequenceNumber,
+    }),
+    ticketActivity: recordTicketActivity(database, thread.ticketId),
+  });
+  queueFirstTranslations(
     unitOfWork,
     [buildMessageSource(message)],
     getTargetLanguages(readers, author.id),
@@ -62,6 +46,7 @@ export async function appendMessage(unitOfWork, author, thread, input) {
   unitOfWork.events.push(
     buildMessageEvent(SOCKET_EVENTS.messageNew, thread, message.id),
   );
+  return message;
 }
 
 // Returns false when the message was already stored.
@@ -73,18 +58,23 @@ export function postMessage(context, user, threadId, input) {
   };
   return createIdempotently(context, identity, async unitOfWork => {
     const thread = requireRecord(
-      await lockTicketOfThread(unitOfWork.database, user, threadId),
+      await lockTicketForMessage(unitOfWork.database, user, threadId),
       'Thread',
     );
     assertTicketNotClosed(thread.ticketStatus);
     await assertAttachmentsUsable(unitOfWork.database, user, input);
-    await appendMessage(unitOfWork, user, thread, input);
-    queueNotification(unitOfWork, {
+    const message = appendMessage(unitOfWork, user, thread, input);
+    const event = {
       type: 'message',
       ticketId: thread.ticketId,
       actorId: user.id,
       threadId,
-      messageId: input.id,
+      messageId: message.id,
+    };
+    queueDeliveries(context, unitOfWork, event, {
+      thread,
+      message,
+      readers: thread.readers,
     });
   });
 }

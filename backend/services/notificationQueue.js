@@ -18,7 +18,8 @@ export function queueNotificationJob(unitOfWork, name, payload, delaySeconds) {
 //   work_order: workOrderId, status ('pending' for a new order)
 //   long_runner: dayCount
 //   reply_overdue: threadId, dayCount
-// The job finds the recipients, so the request pays for one job row only.
+// The job finds the recipients, so the request pays for one job row only. A caller
+// that already has the thread's readers calls queueDeliveries instead.
 export function queueNotification(unitOfWork, event) {
   queueNotificationJob(unitOfWork, 'dispatchNotification', event);
 }

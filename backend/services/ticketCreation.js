@@ -1,11 +1,9 @@
 import { TITLE_LENGTH, countCodePoints, suggestTitle } from '@domelda/domain';
-import { runAsOneStatement } from '../database/runAsOneStatement.js';
 import { insertHistoryEvent } from '../models/historyModel.js';
 import { lockReferencedRow } from '../models/referenceModel.js';
 import { findResidency } from '../models/residencyModel.js';
 import { insertThreads } from '../models/threadModel.js';
-import { allocateTicketNumber, insertTicket } from '../models/ticketModel.js';
-import { buildTicketSearchText } from '../models/ticketSearchModel.js';
+import { buildTicketWrites } from '../models/ticketModel.js';
 import { buildTicketEvent } from '../realtime/events.js';
 import {
   HttpError,
@@ -15,12 +13,12 @@ import {
 import { assertAttachmentsUsable } from './attachments.js';
 import { detectLanguage } from './languageDetection.js';
 import { queueNotification } from './notificationQueue.js';
-import { queueTranslations } from './translationQueue.js';
+import { queueFirstTranslations } from './translationQueue.js';
 import {
   buildDescriptionSource,
   buildTitleSource,
 } from './translationSourceBuilders.js';
-import { createIdempotently } from './unitOfWork.js';
+import { createIdempotently, deferWrites } from './unitOfWork.js';
 
 function getReporterId(user, { reporterId = null }) {
   if (user.role === 'manager') {
@@ -94,35 +92,6 @@ function buildInitialThreads(user, ticket, residency) {
   return threads;
 }
 
-// Call this last: the organisation's other new tickets wait from here to the commit.
-async function insertNumberedTicket(database, user, ticket, residency) {
-  const number = await allocateTicketNumber(database, user.orgId);
-  const searchText = buildTicketSearchText({
-    number,
-    title: ticket.title,
-    reporterName: residency?.displayName,
-  });
-  await runAsOneStatement(database, [
-    insertTicket(database, {
-      ...ticket,
-      number,
-      searchText,
-      updatedAt: ticket.createdAt,
-      lastActivityAt: ticket.createdAt,
-    }),
-    insertThreads(
-      database,
-      ticket,
-      buildInitialThreads(user, ticket, residency),
-    ),
-    insertHistoryEvent(database, {
-      ticketId: ticket.id,
-      actorId: user.id,
-      type: 'created',
-    }),
-  ]);
-}
-
 async function storeTicket(unitOfWork, user, input) {
   const { database } = unitOfWork;
   const ticket = {
@@ -140,16 +109,24 @@ async function storeTicket(unitOfWork, user, input) {
   const residency = await validateLocationAndReporter(database, user, ticket);
   await assertAttachmentsUsable(database, user, input);
 
-  const readingLanguages = new Set([
-    user.managerLanguage,
-    residency?.language ?? user.managerLanguage,
-  ]);
-  await queueTranslations(
+  deferWrites(unitOfWork, {
+    ...buildTicketWrites(database, ticket, residency?.displayName),
+    newThreads: insertThreads(
+      database,
+      ticket,
+      buildInitialThreads(user, ticket, residency),
+    ),
+    newHistoryEvent: insertHistoryEvent(database, {
+      ticketId: ticket.id,
+      actorId: user.id,
+      type: 'created',
+    }),
+  });
+  queueFirstTranslations(
     unitOfWork,
     [buildTitleSource(ticket), buildDescriptionSource(ticket)],
-    [...readingLanguages],
+    [user.managerLanguage, residency?.language ?? user.managerLanguage],
   );
-  await insertNumberedTicket(database, user, ticket, residency);
   queueNotification(unitOfWork, {
     type: 'ticket_created',
     ticketId: ticket.id,

@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { needsTranslation } from '@domelda/domain';
 import { insertMissingTranslations } from '../models/translationModel.js';
-import { runUnitOfWork } from './unitOfWork.js';
+import { deferWrites, runUnitOfWork } from './unitOfWork.js';
 
 const RETRY_COUNT = 3;
 const BATCH_SIZE = 500;
@@ -24,6 +25,20 @@ export function queueTranslationJobs(unitOfWork, translationIds, priority) {
   }
 }
 
+function buildTranslationRows(sources, targetLanguages) {
+  return sources.flatMap(({ sourceType, sourceId, ticketId, ...source }) =>
+    [...new Set(targetLanguages)]
+      .filter(language => needsTranslation(source, language))
+      .map(language => ({
+        id: randomUUID(),
+        sourceType,
+        sourceId,
+        ticketId,
+        language,
+      })),
+  );
+}
+
 // A source is { sourceType, sourceId, ticketId, text, lang }. Skips each
 // translation that is not needed or already has a row.
 export async function queueTranslations(
@@ -32,17 +47,28 @@ export async function queueTranslations(
   targetLanguages,
   priority = TRANSLATION_PRIORITIES.newText,
 ) {
-  const rows = sources.flatMap(
-    ({ sourceType, sourceId, ticketId, ...source }) =>
-      [...new Set(targetLanguages)]
-        .filter(language => needsTranslation(source, language))
-        .map(language => ({ sourceType, sourceId, ticketId, language })),
+  const rows = buildTranslationRows(sources, targetLanguages);
+  if (rows.length > 0) {
+    const newRows = await insertMissingTranslations(unitOfWork.database, rows);
+    queueTranslationJobs(
+      unitOfWork,
+      newRows.map(({ id }) => id),
+      priority,
+    );
+  }
+}
+
+// For sources that this unit of work creates. They have no rows yet, so the insert can be deferred.
+export function queueFirstTranslations(unitOfWork, sources, targetLanguages) {
+  const rows = buildTranslationRows(sources, targetLanguages);
+  deferWrites(unitOfWork, {
+    newTranslations: insertMissingTranslations(unitOfWork.database, rows),
+  });
+  queueTranslationJobs(
+    unitOfWork,
+    rows.map(({ id }) => id),
+    TRANSLATION_PRIORITIES.newText,
   );
-  const translationIds = await insertMissingTranslations(
-    unitOfWork.database,
-    rows,
-  );
-  queueTranslationJobs(unitOfWork, translationIds, priority);
 }
 
 // `reader` is { userId }, { providerId } or { orgId }: whose reading language changed.

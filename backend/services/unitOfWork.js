@@ -1,14 +1,33 @@
 import { isDatabaseUnavailableError } from '../database/databaseErrors.js';
+import { runAsOneStatement } from '../database/runAsOneStatement.js';
 import { insertJobs } from '../models/jobModel.js';
 import { HttpError } from '../utils/HttpError.js';
 
-// Runs applyChanges in one transaction. The jobs that it collects are stored in
-// that transaction; its events and disconnects happen after the commit.
+// Saves a round trip per query: they run later, as one statement with the jobs.
+// Until then no other query sees their rows.
+export function deferWrites(unitOfWork, queriesByName) {
+  unitOfWork.writes.push(...Object.entries(queriesByName));
+}
+
+// Stores the deferred writes and the jobs that have been collected so far.
+export async function flushWrites({ database, writes, jobs }) {
+  if (writes.length > 0) {
+    await runAsOneStatement(database, writes, insertJobs(database, jobs));
+  } else if (jobs.length > 0) {
+    await insertJobs(database, jobs);
+  }
+  writes.length = 0;
+  jobs.length = 0;
+}
+
+// Runs applyChanges in one transaction. The writes and jobs that it collects are
+// stored in that transaction; its events and disconnects happen after the commit.
 export async function runUnitOfWork(context, applyChanges) {
-  const effects = { jobs: [], events: [], endedSessionIds: [] };
+  const effects = { writes: [], jobs: [], events: [], endedSessionIds: [] };
   const result = await context.database.transaction(async database => {
-    const changeResult = await applyChanges({ database, ...effects });
-    await insertJobs(database, effects.jobs);
+    const unitOfWork = { database, ...effects };
+    const changeResult = await applyChanges(unitOfWork);
+    await flushWrites(unitOfWork);
     return changeResult;
   });
   for (const sessionId of effects.endedSessionIds) {

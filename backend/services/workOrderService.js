@@ -6,7 +6,10 @@ import {
 import { insertHistoryEvent } from '../models/historyModel.js';
 import { lockReferencedRow } from '../models/referenceModel.js';
 import { insertThreads, listTicketThreads } from '../models/threadModel.js';
-import { listTitleLanguages } from '../models/threadReaderModel.js';
+import {
+  listThreadReaders,
+  listTitleLanguages,
+} from '../models/threadReaderModel.js';
 import { getReadSequenceNumber } from '../models/threadStateModel.js';
 import {
   lockTicket,
@@ -38,7 +41,11 @@ import {
 } from './statusChanges.js';
 import { queueTranslations } from './translationQueue.js';
 import { buildTitleSource } from './translationSourceBuilders.js';
-import { createIdempotently, runUnitOfWork } from './unitOfWork.js';
+import {
+  createIdempotently,
+  flushWrites,
+  runUnitOfWork,
+} from './unitOfWork.js';
 
 async function findOrCreateProviderThread(database, ticket, providerId) {
   const threads = await listTicketThreads(database, ticket.id);
@@ -63,11 +70,15 @@ async function appendWorkOrderMessage(unitOfWork, author, thread, text) {
     thread.id,
     author.id,
   );
-  await appendMessage(unitOfWork, author, thread, {
-    id,
-    text,
-    answeredSequenceNumber,
-  });
+  const readers = await listThreadReaders(unitOfWork.database, thread);
+  appendMessage(
+    unitOfWork,
+    author,
+    { ...thread, readers },
+    { id, text, answeredSequenceNumber },
+  );
+  // The work order's foreign key needs the message.
+  await flushWrites(unitOfWork);
   return id;
 }
 

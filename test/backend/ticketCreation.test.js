@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import { buildTicketSearchText } from '../../backend/models/ticketSearchModel.js';
 import { getItemIds, getItems } from '../helpers/apiClient.js';
 import {
   createResidentFixture,
@@ -39,6 +40,23 @@ test('concurrent tickets get consecutive numbers within their organisation', asy
   );
 
   assert.deepEqual(tickets.map(({ number }) => number).sort(), [1, 2, 3]);
+});
+
+test("a new ticket's search text equals the one that a refresh builds", async () => {
+  const { resident } = await createResidentFixture(server);
+
+  const ticket = await createTicket(resident, {
+    title: 'Die Tür im Keller klemmt seit gestern',
+  });
+
+  const storedRow = await server
+    .database('tickets')
+    .where({ id: ticket.id })
+    .first();
+  assert.equal(
+    storedRow.searchText,
+    buildTicketSearchText({ ...storedRow, reporterName: resident.displayName }),
+  );
 });
 
 test('a request that is sent twice at once creates one ticket', async () => {
