@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import { scheduler } from 'node:timers/promises';
 import { Logger, parseCronItems, run } from 'graphile-worker';
 import pg from 'pg';
@@ -13,6 +14,7 @@ import { translationJobs } from './translationJobs.js';
 
 const JOB_TIMEOUT_MS = 55_000;
 const WORKERS_PER_RUNNER = 4;
+const REFETCH_DELAY_MS = 100;
 const DRAIN_POLL_INTERVAL_MS = 10;
 
 // Each runner has its own workers, so a hung translator delays no e-mail and a
@@ -62,6 +64,24 @@ function createPool({ config, logger }) {
   return pool;
 }
 
+// Each new job wakes the idle workers of every runner, whatever its task. With these
+// options, a runner that has found no job waits REFETCH_DELAY_MS before it looks again.
+// localQueue has such a delay too, but it locks jobs before a worker is free.
+function createRefetchDelayOptions() {
+  let delayPromise = null;
+  const events = new EventEmitter().on('worker:getJob:empty', () => {
+    delayPromise = scheduler.wait(REFETCH_DELAY_MS);
+  });
+  return {
+    events,
+    // A worker awaits this rate-limiting hook before each fetch.
+    async forbiddenFlags() {
+      await delayPromise;
+      return null;
+    },
+  };
+}
+
 function startRunner(context, pgPool, jobGroups) {
   const taskEntries = jobGroups
     .flatMap(({ tasks }) => Object.entries(tasks))
@@ -70,6 +90,7 @@ function startRunner(context, pgPool, jobGroups) {
     pgPool,
     concurrency: WORKERS_PER_RUNNER,
     noHandleSignals: true,
+    ...createRefetchDelayOptions(),
     logger: createWorkerLogger(context.logger),
     taskList: Object.fromEntries(taskEntries),
     parsedCronItems: parseCronItems(
