@@ -56,6 +56,9 @@ export function findEventWorkOrder(database, { workOrderId }) {
 }
 
 export function listMessagesWithAuthors(database, messageIds) {
+  if (messageIds.length === 0) {
+    return [];
+  }
   return database('messages')
     .join('users as authors', 'authors.id', 'messages.authorId')
     .whereIn('messages.id', messageIds)
