@@ -1,4 +1,3 @@
-import { createServer } from 'node:http';
 import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
@@ -8,6 +7,7 @@ import {
 } from './middlewares/errorHandling.js';
 import { createRealtime } from './realtime/createRealtime.js';
 import { createRouter } from './routes/createRouter.js';
+import { createHttpServer } from './utils/createHttpServer.js';
 
 // Keeps responses out of the phone's HTTP cache, which sign-out does not clear.
 function disableCaching(request, response, next) {
@@ -20,7 +20,7 @@ function disableCaching(request, response, next) {
 export function createApp(dependencies) {
   const { config } = dependencies;
   const app = express();
-  const httpServer = createServer(app);
+  const httpServer = createHttpServer(app);
   const context = {
     ...dependencies,
     realtime: createRealtime(httpServer, dependencies),
