@@ -9,6 +9,10 @@ import { createRealtime } from './realtime/createRealtime.js';
 import { createRouter } from './routes/createRouter.js';
 import { createHttpServer } from './utils/createHttpServer.js';
 
+// Level 3 takes half the time of gzip's default for 7% more bytes. The threshold
+// leaves out a single record, which fits in the first few packets anyway.
+const COMPRESSION_OPTIONS = { level: 3, threshold: '4kb' };
+
 // Keeps responses out of the phone's HTTP cache, which sign-out does not clear.
 function disableCaching(request, response, next) {
   response.set('Cache-Control', 'no-store');
@@ -32,7 +36,7 @@ export function createApp(dependencies) {
   app.use(
     helmet(),
     disableCaching,
-    compression(),
+    compression(COMPRESSION_OPTIONS),
     express.json({ limit: '100kb' }),
   );
   app.use(createRouter(config));
