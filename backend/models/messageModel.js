@@ -1,4 +1,5 @@
 import { fetchPage } from '../database/pagination.js';
+import { buildIsoTimestampSql } from '../database/timestampSql.js';
 import { advanceThread, incrementUnreadCounts } from './threadStateModel.js';
 import { buildTranslationsSql } from './translationSql.js';
 import { filterVisibleThreads } from './visibility.js';
@@ -14,7 +15,7 @@ const MESSAGE_COLUMNS_SQL = `
   messages.sequence_number as "sequenceNumber", messages.author_id as "authorId",
   messages.author_role as "authorRole", messages.text, messages.lang,
   messages.photo_keys as "photoKeys", messages.email_failed as "emailFailed",
-  messages.created_at as "createdAt",
+  ${buildIsoTimestampSql('messages.created_at')} as "createdAt",
   (select display_name from users where id = messages.author_id) as "authorName",
   ${buildTranslationsSql('message', 'messages.id')} as translations,
   (select json_agg(json_build_object('key', key, 'fileName', file_name, 'sizeBytes', size_bytes)

@@ -1,5 +1,6 @@
 import { filterByValues } from '../database/filters.js';
 import { fetchPage } from '../database/pagination.js';
+import { buildIsoTimestampSql } from '../database/timestampSql.js';
 import { LAST_MESSAGE_SQL } from './messageModel.js';
 import { PROVIDER_ACCOUNT_LANGUAGE_SQL } from './threadReaderModel.js';
 import { filterUnreadRows } from './threadStateModel.js';
@@ -23,7 +24,11 @@ const LONGEST_WAIT_FIRST = {
 };
 
 const THREAD_COLUMNS_SQL = `
-  threads.*, reads.*, tickets.number as ticket_number, tickets.status as ticket_status,
+  threads.id, threads.ticket_id, threads.kind, threads.resident_id, threads.resident_type,
+  threads.provider_id, threads.subject, threads.subject_lang, threads.last_sequence_number,
+  ${buildIsoTimestampSql('threads.last_activity_at')} as last_activity_at,
+  ${buildIsoTimestampSql('threads.needs_reply_since')} as needs_reply_since,
+  reads.*, tickets.number as ticket_number, tickets.status as ticket_status,
   tickets.title, tickets.title_lang, ${LAST_MESSAGE_SQL} as last_message,
   coalesce(residents.display_name, providers.company_name) as party_name,
   coalesce(residents.language, providers.language) as party_language,

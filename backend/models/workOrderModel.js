@@ -1,6 +1,7 @@
 import { OPEN_WORK_ORDER_STATUSES } from '@domelda/domain';
 import { filterByStatuses, filterByValues } from '../database/filters.js';
 import { fetchPage } from '../database/pagination.js';
+import { buildIsoTimestampSql } from '../database/timestampSql.js';
 import { TICKET_ADDRESS_SQL } from './ticketModel.js';
 import { buildTranslatedTextSql } from './translationSql.js';
 import { filterVisibleWorkOrders } from './visibility.js';
@@ -11,7 +12,11 @@ const NEWEST_FIRST = {
 };
 
 const WORK_ORDER_COLUMNS_SQL = `
-  work_orders.*, tickets.number as ticket_number, tickets.title, tickets.title_lang,
+  work_orders.id, work_orders.org_id, work_orders.ticket_id, work_orders.thread_id,
+  work_orders.provider_id, work_orders.kind, work_orders.status, work_orders.due_date,
+  work_orders.email_failed, ${buildIsoTimestampSql('work_orders.created_at')} as created_at,
+  ${buildIsoTimestampSql('work_orders.updated_at')} as updated_at,
+  tickets.number as ticket_number, tickets.title, tickets.title_lang,
   tickets.photo_keys, ${TICKET_ADDRESS_SQL} as address,
   (select company_name from providers where id = work_orders.provider_id) as provider_name,
   notes.text as note, notes.lang as note_lang,

@@ -20,7 +20,7 @@ export function serializeMessage(message, user) {
     ...getTranslationFlags([message], user),
     photoKeys: message.photoKeys,
     files: message.files ?? [],
-    createdAt: new Date(message.createdAt),
+    createdAt: message.createdAt,
     ...(user.role === 'manager' && { emailFailed: message.emailFailed }),
   };
 }

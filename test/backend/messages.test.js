@@ -71,6 +71,15 @@ test('a message can consist of an attachment alone', async () => {
   );
 });
 
+test('createdAt is the stored time in ISO 8601 format', async () => {
+  const { resident, ticket } = await createTicketFixture(server);
+
+  const { id, createdAt } = await sendMessage(resident, ticket.threadId, '?');
+
+  const storedRow = await server.database('messages').where({ id }).first();
+  assert.equal(createdAt, storedRow.createdAt.toISOString());
+});
+
 test('a message that is sent twice at once is stored once', async () => {
   const { manager, resident, ticket } = await createTicketFixture(server);
   const id = randomUUID();
