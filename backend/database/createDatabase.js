@@ -7,6 +7,14 @@ export const POOL_SIZE = 10;
 export const CONNECTION_TIMEOUT_MS = 5000;
 export const QUERY_TIMEOUT_MS = 10_000;
 
+const PLANNER_SETTINGS = [
+  // A high row estimate would start a compilation that takes longer than the query.
+  '-c jit=off',
+  // The default of 4 assumes a rotating disk. With it, a list scans a small table,
+  // such as properties, once for each of its rows instead of using the primary key.
+  '-c random_page_cost=1.1',
+];
+
 // A due date is a calendar date; pg would parse it into a Date in the local time zone.
 pg.types.setTypeParser(pg.types.builtins.DATE, value => value);
 
@@ -72,8 +80,7 @@ export function createDatabase(databaseUrl, logger) {
       stream: createSocket,
       // Releases the locks of a transaction whose client is cut off.
       idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
-      // A high row estimate would start a compilation that takes longer than the query.
-      options: '-c jit=off',
+      options: PLANNER_SETTINGS.join(' '),
     },
     // An unused connection closes before its socket times out.
     pool: { min: 0, max: POOL_SIZE, idleTimeoutMillis: QUERY_TIMEOUT_MS / 2 },

@@ -13,11 +13,12 @@ export function filterByValues(query, valuesByColumn) {
 }
 
 // The statuses are literals, so each set of them is a statement with its own plan,
-// which can use a partial index. Adds no condition when `statuses` is undefined.
+// which can use a partial index. With `in`, unlike `= any`, a single status is an
+// equality, for which an index returns its rows in order.
+// Adds no condition when `statuses` is undefined.
 export function filterByStatuses(query, columnName, statuses) {
   if (statuses) {
-    query.whereRaw(`?? = any(${pg.escapeLiteral(`{${statuses.join()}}`)})`, [
-      columnName,
-    ]);
+    const literals = statuses.map(pg.escapeLiteral).join() || 'null';
+    query.whereRaw(`?? in (${literals})`, [columnName]);
   }
 }
