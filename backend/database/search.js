@@ -11,10 +11,14 @@ export function buildSortKey(name) {
     .slice(0, MAX_SORT_KEY_LENGTH);
 }
 
+export function splitSearchWords(search) {
+  return buildSearchText(search).split(' ').filter(Boolean);
+}
+
 // Keeps the rows whose column contains every word of `search`. The column holds
 // buildSearchText's result, because ILIKE and unaccent depend on the database's locale.
 export function filterBySearch(query, columnName, search) {
-  for (const word of buildSearchText(search).split(' ').filter(Boolean)) {
+  for (const word of splitSearchWords(search)) {
     query
       .where(columnName, 'like', `%${word.replace(/[\\%_]/g, '\\$&')}%`)
       .modify(disablePlanReuse);

@@ -5,8 +5,10 @@ import {
 } from '@domelda/domain';
 import { filterByStatuses, filterByValues } from '../database/filters.js';
 import { fetchPage } from '../database/pagination.js';
-import { filterBySearch } from '../database/search.js';
-import { buildSearchWords } from './ticketSearchModel.js';
+import {
+  buildSearchWords,
+  filterTicketsBySearch,
+} from './ticketSearchModel.js';
 import {
   buildTranslatedTextSql,
   buildTranslationsSql,
@@ -98,7 +100,7 @@ export function findTicketPage(database, user, filters) {
       'tickets.assigneeId':
         filters.assigneeId === NO_ASSIGNEE ? null : filters.assigneeId,
     })
-    .modify(filterBySearch, 'tickets.searchText', filters.search);
+    .modify(filterTicketsBySearch, filters.search);
   if (filters.longRunner) {
     return fetchPage(
       query.modify(filterLongRunners, user),

@@ -1,5 +1,7 @@
-import { buildSearchText } from '@domelda/domain';
+import { buildSearchText, countCodePoints } from '@domelda/domain';
+import { filterBySearch, splitSearchWords } from '../database/search.js';
 
+const TRIGRAM_LENGTH = 3;
 const BATCH_SIZE = 1000;
 
 export function buildSearchWords({ title, managerTitle, reporterName }) {
@@ -9,6 +11,21 @@ export function buildSearchWords({ title, managerTitle, reporterName }) {
 // buildTicketWrites adds the same prefix in SQL, where it allocates the number.
 export function buildTicketSearchText(ticket) {
   return `#${ticket.number} ${buildSearchWords(ticket)}`;
+}
+
+// The second condition changes no result. It gives an index to a search that has no trigram.
+export function filterTicketsBySearch(query, search) {
+  filterBySearch(query, 'tickets.searchText', search);
+  const words = splitSearchWords(search);
+  if (
+    words.length > 0 &&
+    words.every(word => countCodePoints(word) < TRIGRAM_LENGTH)
+  ) {
+    query.whereRaw(
+      'list_short_substrings(tickets.search_text) collate "C" @> ?',
+      [words],
+    );
+  }
 }
 
 function selectSearchSources(database, conditions) {

@@ -31,6 +31,12 @@ const SEARCH_CASES = [
   ['\u200fTür', 'Die Tür klemmt'],
   ['100%', 'Luftfeuchte bei 100%'],
   ['_', 'Zähler A_1 steht'],
+  ['ür', 'Die Tür klemmt'],
+  ['ь', 'Не закрывается дверь'],
+  ['漏水', '厨房的水管漏水'],
+  ['mm t', 'Die Tür klemmt'],
+  ['🥶!', 'Heizung aus 🥶!'],
+  ['{"', 'Das Display zeigt {"E4"}'],
   ['  klemmt   tür ', 'Die Tür klemmt'],
 ];
 
@@ -74,6 +80,12 @@ test('the status filter takes several statuses', async () => {
   assert.deepEqual(await listTicketIds(manager, { status: 'new,resolved' }), [
     ticket.id,
   ]);
+});
+
+test('an empty status filter matches no ticket', async () => {
+  const { manager } = await createTicketFixture(server);
+
+  assert.deepEqual(await listTicketIds(manager, { status: '' }), []);
 });
 
 test('the assignee filter none lists unassigned tickets', async () => {
