@@ -80,15 +80,13 @@ test('a long thread opens at its first unread message and leaves the rest unread
   assert.ok(thread.unreadCount > LONG_THREAD_MESSAGE_COUNT / 2);
 });
 
-test('the "new messages" button leads to the newest message', async () => {
-  const { app, resident, threadId } = await openLongUnreadThread();
+test('the "new messages" button leads to the newest message and leaves the skipped ones unread', async () => {
+  const { app } = await openLongUnreadThread();
 
   await app.getByText(/\d+ nuovi messaggi/).click();
 
-  await waitUntil(
-    async () => (await getThread(resident, threadId)).unreadCount === 0,
-  );
-  await assertHidden(app.getByText(/\d+ nuovi messaggi/));
+  await assertVisible(app.getByText(/\d+ messaggi non letti/));
+  await assertHidden(app.getButton('threads:list.scrollToNewest'));
 });
 
 test('the scroll position holds when a message and its translation arrive', async () => {

@@ -1,13 +1,17 @@
 import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCurrentUser } from '../../hooks/useSession';
 import FontScaleLimit from '../common/FontScaleLimit';
 import QueryFallback from '../common/QueryFallback';
+import { showWarningToast } from '../common/toast';
 import Composer from './Composer';
 import MessageList from './MessageList';
 import MessageSheets from './MessageSheets';
 import NeedsReplyBar from './NeedsReplyBar';
 import ReadOnlyNotice from './ReadOnlyNotice';
+import SkippedMessagesBar from './SkippedMessagesBar';
 import { useFirstUnread } from './useFirstUnread';
 import { useMissingTranslations } from './useMissingTranslations';
 import { useReadMarker } from './useReadMarker';
@@ -19,23 +23,20 @@ const Conversation = ({
   onSelectThread,
   onRefresh,
 }) => {
+  const { t } = useTranslation();
   const { role } = useCurrentUser();
+  const isOnline = useIsOnline();
   const listRef = useRef(null);
   const [sheet, setSheet] = useState(null);
-  const [viewableSequenceNumber, setViewableSequenceNumber] = useState(0);
+  const [viewableRange, setViewableRange] = useState({ oldest: 0, newest: 0 });
   const thread = threadQuery.data;
   const messages = messagesQuery.items;
   const canForward = Boolean(onSelectThread) && !thread.readOnly;
 
-  const { firstUnreadId, isLoading, isFinal } = useFirstUnread(
-    threadQuery,
-    messagesQuery,
-  );
-  const shownSequenceNumber = useReadMarker({
-    thread,
-    viewableSequenceNumber,
-    isEnabled: isFinal,
-  });
+  const { firstUnreadId, listKey, isLoading, isFinal, findFirstUnread } =
+    useFirstUnread(threadQuery, messagesQuery);
+  const { shownSequenceNumber, hasSkippedMessages, unreadCount, markAllRead } =
+    useReadMarker({ thread, messages, viewableRange, isEnabled: isFinal });
   useMissingTranslations(
     thread.id,
     [thread, ...messages].some(({ translationMissing }) => translationMissing),
@@ -57,20 +58,38 @@ const Conversation = ({
     );
   };
 
+  const showFirstUnread = () => {
+    const isLoaded = messages.at(-1).sequenceNumber <= shownSequenceNumber + 1;
+    if (isOnline || isLoaded) {
+      findFirstUnread(shownSequenceNumber);
+    } else {
+      showWarningToast(t('offline.actionDisabled'));
+    }
+  };
+
   return (
     <View style={styles.container}>
+      {hasSkippedMessages && !isLoading && (
+        <FontScaleLimit>
+          <SkippedMessagesBar
+            unreadCount={unreadCount}
+            onShowFirst={showFirstUnread}
+            onMarkRead={markAllRead}
+          />
+        </FontScaleLimit>
+      )}
       {isLoading ? (
         <QueryFallback query={messagesQuery} />
       ) : (
         <MessageList
-          key={firstUnreadId}
+          key={listKey}
           listRef={listRef}
           thread={thread}
           messagesQuery={messagesQuery}
           firstUnreadId={firstUnreadId}
-          shownSequenceNumber={shownSequenceNumber}
+          newMessageCount={hasSkippedMessages ? 0 : unreadCount}
           canForward={canForward}
-          onViewMessage={setViewableSequenceNumber}
+          onViewRange={setViewableRange}
           onShowActions={handleShowActions}
           onDiscardEntry={handleDiscardEntry}
           onScrollToNewest={scrollToNewest}

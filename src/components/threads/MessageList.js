@@ -10,7 +10,7 @@ import QueryFallback from '../common/QueryFallback';
 import DaySeparator from './DaySeparator';
 import EmptyThread from './EmptyThread';
 import MessageBubble from './MessageBubble';
-import { buildMessageRows } from './messageRows';
+import { SPACER_HEIGHT, buildMessageRows } from './messageRows';
 import NewestMessageButton from './NewestMessageButton';
 import QueuedMessageBubble from './QueuedMessageBubble';
 import UnreadMarker from './UnreadMarker';
@@ -22,9 +22,9 @@ const MessageList = ({
   thread,
   messagesQuery,
   firstUnreadId,
-  shownSequenceNumber,
+  newMessageCount,
   canForward,
-  onViewMessage,
+  onViewRange,
   onShowActions,
   onDiscardEntry,
   onScrollToNewest,
@@ -48,15 +48,13 @@ const MessageList = ({
   const { isPositioned, isAtBottom, scrollProps } = useMessageScroll({
     listRef,
     rows,
-    onViewMessage,
+    onViewRange,
   });
-  const newMessages = messages.filter(
-    ({ sequenceNumber, authorId }) =>
-      sequenceNumber > shownSequenceNumber && authorId !== currentUser.id,
-  );
 
   const renderRow = ({ item: { type, props } }) => {
     switch (type) {
+      case 'spacer':
+        return <View style={styles.spacer} />;
       case 'day':
         return <DaySeparator {...props} />;
       case 'unread':
@@ -119,7 +117,7 @@ const MessageList = ({
       />
       {!isAtBottom && (
         <NewestMessageButton
-          newMessageCount={newMessages.length}
+          newMessageCount={newMessageCount}
           onPress={onScrollToNewest}
         />
       )}
@@ -136,8 +134,8 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     justifyContent: 'flex-end',
-    paddingTop: SPACING.md,
     paddingHorizontal: SPACING.lg,
   },
+  spacer: { height: SPACER_HEIGHT },
   olderButton: { alignSelf: 'center', marginTop: SPACING.md },
 });

@@ -26,7 +26,7 @@ const NeedsReplyBar = ({ thread, answeredSequenceNumber }) => {
       answeredSequenceNumber,
     });
     if (updatedThread.needsReplySince) {
-      showWarningToast(t('needsReply.newerMessages'));
+      showWarningToast(t('needsReply.unseenMessages'));
     }
   });
 

@@ -1,6 +1,10 @@
 import moment from 'moment';
+import { SPACING } from '../../constants/theme';
+
+export const SPACER_HEIGHT = SPACING.md;
 
 const GROUP_GAP_MINUTES = 10;
+const SPACER_ROW = { key: 'spacer', type: 'spacer' };
 
 function getDeliveryStatus(message, { recipient }) {
   if (message.emailFailed) {
@@ -58,8 +62,8 @@ function listItems({ messages, entries, currentUser }) {
 
 /**
  * Returns the rows of a message list, newest first. Each is { key, type, props },
- * where type is 'day', 'unread', 'message' or 'entry'. `messages` are newest
- * first, and the queue's `entries` oldest first.
+ * where type is 'day', 'unread', 'message' or 'entry', or 'spacer' for the first.
+ * `messages` are newest first, and the queue's `entries` oldest first.
  */
 export function buildMessageRows({
   thread,
@@ -97,5 +101,5 @@ export function buildMessageRows({
       },
     ];
   });
-  return rows.filter(Boolean).reverse();
+  return rows.length > 0 ? [SPACER_ROW, ...rows.filter(Boolean).reverse()] : [];
 }

@@ -1,34 +1,40 @@
 import { useEffect, useState } from 'react';
 import { useCurrentUser } from '../../hooks/useSession';
 
-// Bounds the time to open a thread. With more unread messages, it opens this far back.
-const MAX_PRELOADED_MESSAGE_COUNT = 50;
+// maxMessageCount bounds the time to open a thread.
+const OPENING_SEARCH = { id: 0, shownSequenceNumber: 0, maxMessageCount: 50 };
 
-function isUnreadPageMissing(thread, messagesQuery) {
-  const { items, hasNextPage, isError, fetchStatus } = messagesQuery;
-  return (
-    hasNextPage &&
-    !isError &&
-    fetchStatus !== 'paused' &&
-    items.length < MAX_PRELOADED_MESSAGE_COUNT &&
-    items.at(-1).sequenceNumber > thread.readSequenceNumber + 1
-  );
+function canFetchPage({ isError, error, fetchStatus }, { previousError }) {
+  return fetchStatus !== 'paused' && (!isError || error === previousError);
 }
 
 /**
- * Finds the message that was the first unread one when the thread was opened,
- * and loads older pages until it is listed (`isLoading`). Cached data can be
- * stale, so firstUnreadId can change until both queries have settled (`isFinal`).
+ * Finds the first unread message when the thread is opened, and again on
+ * findFirstUnread, and loads older pages until it is listed (`isLoading`).
+ * firstUnreadId is undefined if those pages are too many or cannot be loaded.
+ * Cached data can be stale, so it can change until both queries have settled
+ * (`isFinal`). listKey changes whenever the list must open at another position.
  */
 export function useFirstUnread(threadQuery, messagesQuery) {
   const currentUser = useCurrentUser();
+  const [search, setSearch] = useState(OPENING_SEARCH);
   const [finalResult, setFinalResult] = useState(null);
-  const thread = threadQuery.data;
-  const { items: messages, fetchNextPage } = messagesQuery;
+  const { items: messages, hasNextPage, fetchNextPage } = messagesQuery;
+  const readSequenceNumber = Math.max(
+    threadQuery.data.readSequenceNumber,
+    search.shownSequenceNumber,
+  );
+  const isFinal = finalResult !== null;
   const isFetching = [threadQuery, messagesQuery].some(
     ({ fetchStatus }) => fetchStatus === 'fetching',
   );
-  const isLoading = !finalResult && isUnreadPageMissing(thread, messagesQuery);
+  const isPageMissing =
+    hasNextPage && messages.at(-1).sequenceNumber > readSequenceNumber + 1;
+  const isLoading =
+    !isFinal &&
+    isPageMissing &&
+    canFetchPage(messagesQuery, search) &&
+    messages[0].sequenceNumber - readSequenceNumber <= search.maxMessageCount;
 
   useEffect(() => {
     if (isLoading && !isFetching) {
@@ -36,15 +42,30 @@ export function useFirstUnread(threadQuery, messagesQuery) {
     }
   }, [fetchNextPage, isFetching, isLoading, messages.length]);
 
-  if (finalResult) {
-    return finalResult;
+  const isUnread = ({ sequenceNumber, authorId }) =>
+    sequenceNumber > readSequenceNumber && authorId !== currentUser.id;
+  const { firstUnreadId } = finalResult ?? {
+    firstUnreadId: isPageMissing ? undefined : messages.findLast(isUnread)?.id,
+  };
+  if (!isFinal && !isFetching && !isLoading && !messagesQuery.isPending) {
+    setFinalResult({ firstUnreadId });
   }
-  const firstUnreadId = messages.findLast(
-    ({ sequenceNumber, authorId }) =>
-      sequenceNumber > thread.readSequenceNumber && authorId !== currentUser.id,
-  )?.id;
-  if (!isFetching && !isLoading && !messagesQuery.isPending) {
-    setFinalResult({ firstUnreadId, isLoading: false, isFinal: true });
-  }
-  return { firstUnreadId, isLoading, isFinal: false };
+
+  const findFirstUnread = shownSequenceNumber => {
+    setSearch({
+      id: search.id + 1,
+      shownSequenceNumber,
+      maxMessageCount: Infinity,
+      previousError: messagesQuery.error,
+    });
+    setFinalResult(null);
+  };
+
+  return {
+    firstUnreadId,
+    listKey: `${search.id}/${firstUnreadId}`,
+    isLoading,
+    isFinal,
+    findFirstUnread,
+  };
 }

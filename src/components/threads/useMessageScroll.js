@@ -1,6 +1,6 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { SPACER_HEIGHT } from './messageRows';
 
-const BOTTOM_THRESHOLD = 24;
 const ROWS_PER_SCREEN = 15;
 // In an inverted list, 1 is the top edge.
 const UNREAD_VIEW_POSITION = 0.95;
@@ -8,18 +8,46 @@ const UNREAD_VIEW_POSITION = 0.95;
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 30 };
 const MAINTAINED_POSITION = { minIndexForVisible: 0 };
 
+// The range ends at a gap, which the list has until missed messages are fetched.
+function getSequenceRange(rows) {
+  const sequenceNumbers = rows
+    .filter(({ type }) => type === 'message')
+    .map(({ props }) => props.message.sequenceNumber);
+  const [newest] = sequenceNumbers;
+  const oldest = sequenceNumbers.findLast(
+    (sequenceNumber, index) => sequenceNumber === newest - index,
+  );
+  return newest ? { oldest, newest } : null;
+}
+
 /**
  * Opens an inverted FlatList of message rows at its unread marker, and calls
- * onViewMessage with the sequenceNumber of the newest message on screen.
- * onViewMessage must be stable, and the marker must exist at mount or never.
+ * onViewRange with the { oldest, newest } sequenceNumbers on screen.
+ * onViewRange must be stable, and the marker must exist at mount or never.
  */
-export function useMessageScroll({ listRef, rows, onViewMessage }) {
+export function useMessageScroll({ listRef, rows, onViewRange }) {
   const unreadIndex = rows.findIndex(({ type }) => type === 'unread');
   const [isPositioned, setIsPositioned] = useState(unreadIndex === -1);
   const [isAtBottom, setIsAtBottom] = useState(true);
   // FlatList does not accept a new onViewableItemsChanged, so that reads a ref.
   const isPositionedRef = useRef(isPositioned);
   const heightsRef = useRef({ listHeight: 0, contentHeight: Infinity });
+  const offsetRef = useRef({ isAtBottom: true, isStale: false });
+  const newestRowKey = rows[1]?.key;
+
+  // Above the bottom, a new row is laid out before the scroll event that makes
+  // up for its height. Until then, rows below the screen count as viewable.
+  useLayoutEffect(() => {
+    offsetRef.current.isStale = !offsetRef.current.isAtBottom;
+  }, [newestRowKey]);
+
+  const handleScroll = ({ nativeEvent }) => {
+    offsetRef.current = {
+      isAtBottom: nativeEvent.contentOffset.y < SPACER_HEIGHT,
+      isStale: false,
+    };
+    setIsAtBottom(offsetRef.current.isAtBottom);
+  };
 
   const scrollToUnread = () => {
     if (!isPositionedRef.current) {
@@ -38,12 +66,12 @@ export function useMessageScroll({ listRef, rows, onViewMessage }) {
         isPositionedRef.current = true;
         setIsPositioned(true);
       }
-      const newestRow = viewableRows.find(({ type }) => type === 'message');
-      if (isPositionedRef.current && newestRow) {
-        onViewMessage(newestRow.props.message.sequenceNumber);
+      const range = getSequenceRange(viewableRows);
+      if (range && isPositionedRef.current && !offsetRef.current.isStale) {
+        onViewRange(range);
       }
     },
-    [onViewMessage],
+    [onViewRange],
   );
 
   const handleViewableItemsChanged = useCallback(
@@ -80,12 +108,13 @@ export function useMessageScroll({ listRef, rows, onViewMessage }) {
       onScrollToIndexFailed: scheduleScrollToUnread,
       viewabilityConfig: VIEWABILITY_CONFIG,
       onViewableItemsChanged: handleViewableItemsChanged,
-      // At the bottom, a new message must push the others up.
+      // At the bottom, a new message must push the others up. When the prop is
+      // set again, iOS scrolls by as far as its last anchor has moved since. That
+      // anchor is the spacer row, which a new message does not move.
       maintainVisibleContentPosition: isAtBottom
         ? undefined
         : MAINTAINED_POSITION,
-      onScroll: ({ nativeEvent }) =>
-        setIsAtBottom(nativeEvent.contentOffset.y <= BOTTOM_THRESHOLD),
+      onScroll: handleScroll,
     },
   };
 }

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useCurrentUser } from '../../hooks/useSession';
 import { useMarkThreadRead } from '../../hooks/useThreads';
 
 function subscribeToAppState(listener) {
@@ -13,20 +14,56 @@ function isAppActive() {
   return AppState.currentState === 'active';
 }
 
+// Counts the messages of other users with a sequenceNumber from `first` to `last`.
+// sequenceNumbers are consecutive, so the count includes those that are not loaded.
+function countReceivedMessages({ messages, currentUser, first, last }) {
+  const ownMessages = messages.filter(
+    ({ authorId, sequenceNumber }) =>
+      authorId === currentUser.id &&
+      sequenceNumber >= first &&
+      sequenceNumber <= last,
+  );
+  return Math.max(last - first + 1 - ownMessages.length, 0);
+}
+
 /**
- * Moves the thread's read marker to viewableSequenceNumber while the screen is
- * focused and the app active. Returns the highest sequenceNumber that the user
- * has had on screen. Nothing is sent while isEnabled is false.
+ * Moves the thread's read marker over viewableRange, the { oldest, newest }
+ * sequenceNumbers on screen, while the screen is focused and the app active.
+ * The marker covers every earlier message too, so it stays while an unread one
+ * is above that range (hasSkippedMessages). shownSequenceNumber is its position,
+ * sent or not. Nothing is sent while isEnabled is false.
  */
-export function useReadMarker({ thread, viewableSequenceNumber, isEnabled }) {
+export function useReadMarker({ thread, messages, viewableRange, isEnabled }) {
+  const currentUser = useCurrentUser();
   const isFocused = useIsFocused();
   const isActive = useSyncExternalStore(subscribeToAppState, isAppActive);
   const isOnline = useIsOnline();
   const { mutate: markThreadRead } = useMarkThreadRead();
   const [sequenceNumber, setSequenceNumber] = useState(0);
+  const shownSequenceNumber = Math.max(
+    sequenceNumber,
+    thread.readSequenceNumber,
+  );
+  const newestSequenceNumber = messages[0]?.sequenceNumber ?? 0;
 
-  if (isFocused && isActive && viewableSequenceNumber > sequenceNumber) {
-    setSequenceNumber(viewableSequenceNumber);
+  const countUnreadUpTo = last =>
+    countReceivedMessages({
+      messages,
+      currentUser,
+      first: shownSequenceNumber + 1,
+      last,
+    });
+  const unreadCount = countUnreadUpTo(newestSequenceNumber);
+  const hasSkippedMessages =
+    unreadCount > 0 && countUnreadUpTo(viewableRange.oldest - 1) > 0;
+
+  if (
+    isFocused &&
+    isActive &&
+    !hasSkippedMessages &&
+    viewableRange.newest > sequenceNumber
+  ) {
+    setSequenceNumber(viewableRange.newest);
   }
   const isUpdateDue =
     isEnabled && isOnline && sequenceNumber > thread.readSequenceNumber;
@@ -37,5 +74,10 @@ export function useReadMarker({ thread, viewableSequenceNumber, isEnabled }) {
     }
   }, [isUpdateDue, markThreadRead, sequenceNumber, thread.id]);
 
-  return Math.max(sequenceNumber, thread.readSequenceNumber);
+  return {
+    shownSequenceNumber,
+    hasSkippedMessages,
+    unreadCount,
+    markAllRead: () => setSequenceNumber(newestSequenceNumber),
+  };
 }

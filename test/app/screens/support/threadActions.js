@@ -39,14 +39,18 @@ export function typeAndSend(text) {
   pressSend();
 }
 
-// Jest computes no layout. This reports every row as viewable but the newest hiddenRowCount.
-export function setViewableRows({ hiddenRowCount = 0 } = {}) {
+// Jest computes no layout. This reports rowCount rows as viewable, above the newest hiddenRowCount.
+export function setViewableRows({
+  hiddenRowCount = 0,
+  rowCount = Infinity,
+} = {}) {
   const list = screen.getByTestId('message-list', {
     includeHiddenElements: true,
   });
   fireEvent(list, 'viewableItemsChanged', {
     viewableItems: list.props.data
-      .slice(hiddenRowCount)
+      .filter(({ type }) => type !== 'spacer')
+      .slice(hiddenRowCount, hiddenRowCount + rowCount)
       .map(item => ({ item })),
   });
 }
