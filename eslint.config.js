@@ -101,6 +101,15 @@ export default [
     files: ['src/**', 'App.js', 'index.js', 'dev/preview/**'],
     plugins: { 'react-hooks': reactHooks },
     rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=/Text$/] > JSXExpressionContainer > Literal',
+          message:
+            'React Native renders a string only inside a Text component.',
+        },
+      ],
       'react-hooks/exhaustive-deps': 'error',
       'react-hooks/rules-of-hooks': 'error',
     },

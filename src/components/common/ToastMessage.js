@@ -23,7 +23,6 @@ const ToastMessage = ({ type, text, onRetry, onHide }) => {
     <FontScaleLimit variant="regular">
       <View role="alert" style={styles.toast}>
         <View style={styles.message}>
-          {' '}
           <Icon name={ICONS[type]} color={COLORS.onPrimary} />
           <AppText
             variant="small"
@@ -33,7 +32,7 @@ const ToastMessage = ({ type, text, onRetry, onHide }) => {
           >
             {text}
           </AppText>
-        </View>{' '}
+        </View>
         {onRetry && (
           <TextLink
             label={t('actions.retry')}
