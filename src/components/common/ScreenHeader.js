@@ -15,6 +15,7 @@ import IconButton from './IconButton';
 const ScreenHeader = ({
   title,
   titleLanguage,
+  titleLineCount = 2,
   subtitle,
   backAction,
   actions = [],
@@ -28,7 +29,6 @@ const ScreenHeader = ({
   };
   const textProps = {
     color: COLORS.onPrimary,
-    numberOfLines: 2,
     maxFontSizeMultiplier: MAX_FONT_SCALES.regular,
   };
 
@@ -42,12 +42,13 @@ const ScreenHeader = ({
             role="heading"
             variant="screenTitle"
             language={titleLanguage}
+            numberOfLines={titleLineCount}
             {...textProps}
           >
             {title}
           </AppText>
           {Boolean(subtitle) && (
-            <AppText variant="caption" {...textProps}>
+            <AppText variant="caption" numberOfLines={2} {...textProps}>
               {subtitle}
             </AppText>
           )}

@@ -21,16 +21,10 @@ import TicketTitle from '../tickets/TicketTitle';
 import { getAssigneeText } from './assigneeText';
 import { findStatusAction } from './statusActions';
 
-// The header cuts a longer title off on a small phone.
-const MAX_HEADER_TITLE_LENGTH = 24;
-
-// A suggested title can also be read in full at the start of the description.
-function isTitleShownElsewhere({ title, translatedText, originalText }) {
+// True for a suggested title, which the card then does not repeat.
+function isTitleInDescription({ title, translatedText, originalText }) {
   const description = translatedText ?? originalText;
-  return (
-    title.length <= MAX_HEADER_TITLE_LENGTH ||
-    description.toLowerCase().includes(title.toLowerCase())
-  );
+  return description.toLowerCase().includes(title.toLowerCase());
 }
 
 const RequestSummary = ({ ticket, onStatusAction }) => {
@@ -54,7 +48,7 @@ const RequestSummary = ({ ticket, onStatusAction }) => {
           )}
         </AppText>
       </Row>
-      {!isTitleShownElsewhere(ticket) && <TicketTitle ticket={ticket} />}
+      {!isTitleInDescription(ticket) && <TicketTitle ticket={ticket} />}
       <TranslatedText
         source={{
           ...ticket,

@@ -56,7 +56,7 @@ const TicketScreen = ({ route }) => {
     <>
       <TicketStatusChip status={ticket.status} />
       <AppText variant="small" numberOfLines={1} style={styles.assignee}>
-        {getAssigneeText(ticket)}
+        {getAssigneeText(ticket) ?? t('threads:summary.show')}
       </AppText>
     </>
   );
@@ -65,6 +65,7 @@ const TicketScreen = ({ route }) => {
     <Screen
       title={ticket.title}
       titleLanguage={getTitleLanguage(ticket, currentUser)}
+      titleLineCount={1}
       subtitle={t(`common:ticketStatus.${ticket.status}`)}
       actions={[historyAction]}
       hasBottomInset={false}

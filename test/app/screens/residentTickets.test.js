@@ -54,6 +54,25 @@ describe('Home with six tickets', () => {
   });
 });
 
+test('the card repeats the title, which the header may cut off', async () => {
+  await renderTicket(await createCellarTicket());
+
+  await screen.findByText(DESCRIPTION);
+
+  expect(screen.getAllByText('Dark cellar')).toHaveLength(2);
+});
+
+test('the card omits a title that is part of the description', async () => {
+  const title = DESCRIPTION.slice(0, 10).trim();
+  await renderTicket(
+    await createTicket(resident, { title, originalText: DESCRIPTION }),
+  );
+
+  await screen.findByText(DESCRIPTION);
+
+  expect(screen.getAllByText(title)).toHaveLength(1);
+});
+
 test('withdrawing a new ticket closes it', async () => {
   await renderTicket(await createCellarTicket());
   await pressButton('Withdraw request');
