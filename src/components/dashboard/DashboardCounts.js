@@ -7,6 +7,7 @@ import { OPEN_FILTERS } from '../tickets/ticketFilters';
 import { TICKET_STATUS_ICONS } from '../tickets/ticketLabels';
 import CountPill from './CountPill';
 import CountTile from './CountTile';
+import { countTickets } from './ticketCounts';
 
 // minWidth is in points at the normal text size. The percentages leave room for the gaps.
 const GRID_LAYOUTS = [
@@ -55,16 +56,20 @@ const DashboardCounts = ({ dashboard, onOpenTickets, onOpenNeedsReply }) => {
       />
       {renderStatusTile('in_progress')}
       {renderStatusTile('waiting_provider')}
-      <CountPill
-        label={t('threads:inbox.filters.needsReply')}
-        count={dashboard.needsReplyCount}
-        icon="message-reply-text-outline"
-        tone={dashboard.needsReplyCount > 0 ? 'warning' : undefined}
-        style={[styles.cell, { minWidth: needsReplyWidth }]}
-        onPress={onOpenNeedsReply}
-      />
-      <CountPill style={pillStyle} {...getStatusProps('resolved')} />
-      <CountPill style={pillStyle} {...getStatusProps('closed')} />
+      {countTickets(dashboard) > 0 && (
+        <>
+          <CountPill
+            label={t('threads:inbox.filters.needsReply')}
+            count={dashboard.needsReplyCount}
+            icon="message-reply-text-outline"
+            tone={dashboard.needsReplyCount > 0 ? 'warning' : undefined}
+            style={[styles.cell, { minWidth: needsReplyWidth }]}
+            onPress={onOpenNeedsReply}
+          />
+          <CountPill style={pillStyle} {...getStatusProps('resolved')} />
+          <CountPill style={pillStyle} {...getStatusProps('closed')} />
+        </>
+      )}
     </View>
   );
 };

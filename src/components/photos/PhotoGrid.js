@@ -4,8 +4,11 @@ import Row from '../common/Row';
 import PhotoThumbnail from './PhotoThumbnail';
 import PhotoViewer from './PhotoViewer';
 
+// Five fit one row of a card on a 360 pt screen.
+const DEFAULT_SIZE = 52;
+
 // `size` is the edge of a thumbnail in points. Renders nothing without photos.
-const PhotoGrid = ({ photos, size = 56, onRemove, onRetry }) => {
+const PhotoGrid = ({ photos, size = DEFAULT_SIZE, onRemove, onRetry }) => {
   const [openIndex, setOpenIndex] = useState(null);
 
   if (photos.length === 0) {

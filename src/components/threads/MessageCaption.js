@@ -3,7 +3,7 @@ import { SPACING } from '../../constants/theme';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 
-// The line under a text: "10:15 · From Italian ·", followed by `link`.
+// The line under a text: "10:15 · From Italian", followed by `link`.
 const MessageCaption = ({ icon, text, color, link }) => {
   if (!text && !link) {
     return null;
@@ -13,7 +13,7 @@ const MessageCaption = ({ icon, text, color, link }) => {
       {icon && <Icon name={icon} size={12} color={color} />}
       {Boolean(text) && (
         <AppText variant="caption" color={color} style={styles.text}>
-          {link ? `${text} ·` : text}
+          {text}
         </AppText>
       )}
       {link}
@@ -30,5 +30,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.xs,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, marginEnd: SPACING.xs },
 });

@@ -59,5 +59,5 @@ const QueuedTicketFailure = ({ entry: { id, body, error }, onDiscarded }) => {
 export default QueuedTicketFailure;
 
 const styles = StyleSheet.create({
-  actions: { columnGap: SPACING.lg, rowGap: 0, marginBottom: -SPACING.md },
+  actions: { columnGap: SPACING.md, rowGap: 0, marginBottom: -SPACING.md },
 });

@@ -39,7 +39,7 @@ const TicketSummary = ({ ticket, threadId, onOpenSheet }) => {
             threadId={threadId}
           />
         </View>
-        <PhotoGrid photos={getPhotoAttachments(ticket)} size={52} />
+        <PhotoGrid photos={getPhotoAttachments(ticket)} />
       </Row>
       <ReporterRow ticket={ticket} />
       <Row>
