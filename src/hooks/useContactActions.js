@@ -1,6 +1,6 @@
 import { buildPhoneUrl } from '@domelda/domain';
 import { useTranslation } from 'react-i18next';
-import { isolateDirection } from '../utils/formatters';
+import { formatPhone } from '../utils/formatters';
 import { useOpenUrl } from './useOpenUrl';
 
 // Returns an ActionSheet action for each of `phone` and `email` that is set.
@@ -12,7 +12,7 @@ export function useContactActions({ name, phone, email }) {
     phone && {
       icon: 'phone-outline',
       label: t('contact.call', { name }),
-      subtitle: isolateDirection(phone),
+      subtitle: formatPhone(phone),
       onPress: () => openUrl(buildPhoneUrl(phone)),
     },
     email && {

@@ -13,6 +13,13 @@ import 'moment/locale/uk';
 // match the ticket numbers and addresses beside them.
 moment.updateLocale('ar', { postformat: text => text.replace(/,/g, '،') });
 
+// The default has only the accusative, which needs a preposition or "тому".
+moment.updateLocale('uk', {
+  relativeTime: {
+    h: (count, hasNoSuffix) => (hasNoSuffix ? 'година' : 'годину'),
+  },
+});
+
 // An age counts completed units: 47 hours is "a day", and 40 days is "40 days".
 moment.relativeTimeRounding(Math.floor);
 moment.relativeTimeThreshold('m', 60);

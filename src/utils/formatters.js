@@ -30,6 +30,11 @@ export function formatLocation({ propertyName, unitLabel }) {
   return isolateDirection(joinParts(propertyName, unitLabel));
 }
 
+// No-break spaces keep the digit groups on one line.
+export function formatPhone(phone) {
+  return isolateDirection(phone.replaceAll(' ', '\u00a0'));
+}
+
 export function formatAddress({ street, postcode, city }) {
   return isolateDirection(`${street}, ${postcode} ${city}`);
 }

@@ -15,6 +15,7 @@ import {
   formatFileSize,
   formatInitials,
   formatLocation,
+  formatPhone,
   formatUserName,
 } from '../../src/utils/formatters';
 import {
@@ -46,6 +47,12 @@ describe('dates', () => {
 
   test('a duration is at least a minute', () => {
     expect(formatDurationSince(NOW)).toBe('a minute');
+  });
+
+  test('a duration of one hour in Ukrainian is in the nominative', async () => {
+    await i18n.changeLanguage('uk');
+
+    expect(formatDurationSince('2027-01-14T23:30:00')).toBe('година');
   });
 
   test.each([
@@ -175,6 +182,10 @@ describe('language names', () => {
   test('an unknown language code is not shown', () => {
     expect(getLanguageName('xx')).toBe('another language');
   });
+});
+
+test('a phone number has no space at which a line can break', () => {
+  expect(formatPhone('030 23125 000')).toBe('030\u00a023125\u00a0000');
 });
 
 describe('error texts', () => {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useCurrentUser } from '../../hooks/useSession';
-import { formatResidentUnit, isolateDirection } from '../../utils/formatters';
+import { formatPhone, formatResidentUnit } from '../../utils/formatters';
 import Chip from '../common/Chip';
 import IconRow from '../common/IconRow';
 import ListRow from '../common/ListRow';
@@ -46,7 +46,7 @@ const UserCard = ({ user, unit, onPress }) => {
       onPress={onPress}
     >
       {user.phone && (
-        <IconRow icon="phone-outline">{isolateDirection(user.phone)}</IconRow>
+        <IconRow icon="phone-outline">{formatPhone(user.phone)}</IconRow>
       )}
       {user.role === 'resident' && !unit && (
         <ResidentUnits units={user.units} />

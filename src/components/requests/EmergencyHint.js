@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useCurrentUser } from '../../hooks/useSession';
-import { isolateDirection } from '../../utils/formatters';
+import { formatPhone } from '../../utils/formatters';
 import AppText from '../common/AppText';
 import NoteBox from '../common/NoteBox';
 import Touchable from '../common/Touchable';
@@ -28,7 +28,7 @@ const EmergencyHint = () => {
         <Trans
           t={t}
           i18nKey={`emergency.${kind}.action`}
-          values={{ phone: isolateDirection(phone) }}
+          values={{ phone: formatPhone(phone) }}
           components={{ call: <AppText variant="label" color={COLORS.link} /> }}
         />
       </AppText>

@@ -3,7 +3,7 @@ import { Trans, useTranslation } from 'react-i18next';
 import { COLORS } from '../../constants/theme';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useCurrentUser } from '../../hooks/useSession';
-import { isolateDirection } from '../../utils/formatters';
+import { formatPhone } from '../../utils/formatters';
 import AppText from '../common/AppText';
 import InlineLink from '../common/InlineLink';
 import { PUBLIC_EMERGENCY_PHONE } from '../requests/EmergencyHint';
@@ -20,7 +20,7 @@ const QueuedTicketNotice = () => {
       <Trans
         t={t}
         i18nKey={`queue.notice.${role}`}
-        values={{ phone: isolateDirection(phone) }}
+        values={{ phone: formatPhone(phone) }}
         components={{
           call: <InlineLink onPress={() => openUrl(buildPhoneUrl(phone))} />,
         }}

@@ -14,7 +14,7 @@ import ProfileSheet from '../../components/settings/ProfileSheet';
 import SignOutSheet from '../../components/settings/SignOutSheet';
 import { COLORS } from '../../constants/theme';
 import { useCurrentUser } from '../../hooks/useSession';
-import { isolateDirection, joinParts } from '../../utils/formatters';
+import { formatPhone, joinParts } from '../../utils/formatters';
 import {
   getLanguageName,
   getNativeLanguageName,
@@ -43,7 +43,7 @@ const SettingsScreen = () => {
             title={t('profile.title')}
             subtitle={joinParts(
               user.displayName,
-              user.phone && isolateDirection(user.phone),
+              user.phone && formatPhone(user.phone),
             )}
             onPress={() => setSheetName('profile')}
           />
