@@ -3,6 +3,8 @@ import { getBody, getItems } from '../../test/helpers/apiClient.js';
 import {
   createWorkOrder,
   getInternalThread,
+  getThread,
+  markThreadRead,
   sendMessage,
   updateTicket,
   updateWorkOrder,
@@ -12,8 +14,9 @@ import { uploadSamplePhotos } from './photos.js';
 import { TICKETS } from './tickets/index.js';
 import { getDaysAgo, runBackdated } from './timestamps.js';
 
-function markThreadRead({ client }, threadId, sequenceNumber) {
-  return getBody(client.post(`/threads/${threadId}/read`, { sequenceNumber }));
+async function readThread(user, threadId) {
+  const { lastSequenceNumber } = await getThread(user, threadId);
+  await markThreadRead(user, threadId, lastSequenceNumber);
 }
 
 // Each handler gets the step, with `actor` resolved to a user and `text` in that user's language,
@@ -51,6 +54,9 @@ const STEP_HANDLERS = {
   },
 
   async createWorkOrder({ actor, party, kind, text, dueDate }, state) {
+    if (state.threadIds[party]) {
+      await readThread(actor, state.threadIds[party]);
+    }
     const workOrder = await createWorkOrder(
       actor,
       state.ticketId,
