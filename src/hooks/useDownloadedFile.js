@@ -33,11 +33,12 @@ export function useDownloadedFile({ fileKey, mimeType, documentToSave }) {
     loadFile();
   }, [fileKey, loadFile]);
 
+  // Subscribes before an error is rendered, since the network can return first.
   useEffect(() => {
-    if (isError) {
+    if (!data) {
       return onlineManager.subscribe(isOnline => isOnline && loadFile());
     }
-  }, [isError, loadFile]);
+  }, [data, loadFile]);
 
   if (data && documentToSave && !isSaved) {
     const message = `Document ${documentToSave.id} was removed by a sync`;
