@@ -3,16 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/common/Icon';
-import {
-  COLORS,
-  FONTS,
-  RADII,
-  SHADOWS,
-  SPACING,
-  TYPOGRAPHY,
-} from '../constants/theme';
+import { COLORS, RADII, SHADOWS, SPACING } from '../constants/theme';
 import { useCounts } from '../hooks/useAccount';
-import { formatBadgeCount } from '../utils/formatters';
+import TabLabel from './TabLabel';
 
 const Tab = createBottomTabNavigator();
 
@@ -32,7 +25,9 @@ const TabNavigator = ({ tabs }) => {
       tabBarAccessibilityLabel: count
         ? `${title}, ${t('unreadCount', { count })}`
         : title,
-      tabBarBadge: count ? formatBadgeCount(count) : undefined,
+      tabBarLabel: ({ color }) => (
+        <TabLabel title={title} color={color} unreadCount={count} />
+      ),
       tabBarIcon: ({ focused, color }) => (
         <Icon
           name={focused ? icon : `${icon}-outline`}
@@ -48,11 +43,7 @@ const TabNavigator = ({ tabs }) => {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: COLORS.placeholder,
-        // Four labels do not fit at a large text size; the system's tab bars do not scale either.
-        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: styles.label,
-        tabBarBadgeStyle: styles.badge,
         tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
       }}
     >
@@ -78,11 +69,4 @@ const styles = StyleSheet.create({
     borderTopStartRadius: RADII.card,
     borderTopEndRadius: RADII.card,
   },
-  // fontWeight resets the navigation theme's, which would select another font file.
-  label: {
-    ...TYPOGRAPHY.chip,
-    fontFamily: FONTS.semiBold,
-    fontWeight: 'normal',
-  },
-  badge: { fontFamily: FONTS.bold, fontSize: TYPOGRAPHY.chip.fontSize },
 });

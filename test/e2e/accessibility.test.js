@@ -11,8 +11,6 @@ import { openApp, server } from './support/openApp.js';
 
 // WCAG 2.2, levels A and AA. The other axe rules concern the structure of a web page.
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
-// A tab's badge precedes its title in the DOM, and its label reads the title first.
-const RULE_OPTIONS = { 'label-content-name-mismatch': { enabled: false } };
 const DOCUMENT_TITLE = 'Hausordnung';
 const MESSAGE_TEXT = 'Der Hausmeister kommt heute noch bei Ihnen vorbei.';
 
@@ -41,7 +39,7 @@ async function assertNoViolations(contentLocator) {
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate(
     options => globalThis.axe.run(options),
-    { runOnly: WCAG_TAGS, rules: RULE_OPTIONS },
+    { runOnly: WCAG_TAGS },
   );
   const descriptions = violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html, failureSummary }) => ({ id, html, failureSummary })),
