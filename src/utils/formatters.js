@@ -30,9 +30,12 @@ export function formatLocation({ propertyName, unitLabel }) {
   return isolateDirection(joinParts(propertyName, unitLabel));
 }
 
-// No-break spaces keep the digit groups on one line.
+export function preventLineBreaks(text) {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 export function formatPhone(phone) {
-  return isolateDirection(phone.replaceAll(' ', '\u00a0'));
+  return isolateDirection(preventLineBreaks(phone));
 }
 
 export function formatAddress({ street, postcode, city }) {

@@ -2,15 +2,15 @@ import { findLinks } from '@domelda/domain';
 import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { preventLineBreaks } from '../../utils/formatters';
 import { getTextDirection } from '../../utils/textDirection';
 import AppText from '../common/AppText';
 import InlineLink from '../common/InlineLink';
 
 // A right-to-left paragraph would reverse the digit groups of a phone number.
 function formatLinkLabel(link, language) {
-  return getTextDirection(language) === 'rtl'
-    ? `\u2066${link.value}\u2069`
-    : link.value;
+  const label = preventLineBreaks(link.value);
+  return getTextDirection(language) === 'rtl' ? `\u2066${label}\u2069` : label;
 }
 
 // A user's text, with tappable URLs, e-mail addresses and phone numbers.
