@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import AppText from './AppText';
 import Icon from './Icon';
+import OfflineHint from './OfflineHint';
 import Touchable from './Touchable';
 
 const VARIANTS = {
@@ -43,7 +43,6 @@ const Button = ({
   style,
   ...touchableProps
 }) => {
-  const { t } = useTranslation();
   const isBlockedOffline = !useIsOnline() && requiresNetwork;
   const [runAction, isRunning] = useAsyncAction(onPress);
   const isBusy = isLoading || isRunning;
@@ -77,15 +76,7 @@ const Button = ({
           {label}
         </AppText>
       </Touchable>
-      {isBlockedOffline && (
-        <AppText
-          variant="caption"
-          color={COLORS.textSecondary}
-          style={styles.hint}
-        >
-          {t('offline.actionDisabled')}
-        </AppText>
-      )}
+      {isBlockedOffline && <OfflineHint />}
     </View>
   );
 };
@@ -111,5 +102,4 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
   },
   label: { flexShrink: 1, textAlign: 'center' },
-  hint: { marginTop: SPACING.xs, textAlign: 'center' },
 });

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { COLORS, SPACING } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUpdateWorkOrder } from '../../hooks/useWorkOrders';
-import AppText from '../common/AppText';
 import Button from '../common/Button';
 import FontScaleLimit from '../common/FontScaleLimit';
+import OfflineHint from '../common/OfflineHint';
 import Row from '../common/Row';
 import { useIsKeyboardVisible } from '../threads/useIsKeyboardVisible';
 
@@ -49,15 +48,7 @@ const ProviderActions = ({ workOrder, style, onSelectFinalStatus }) => {
             />
           ))}
         </Row>
-        {!isOnline && (
-          <AppText
-            variant="caption"
-            color={COLORS.textSecondary}
-            style={styles.hint}
-          >
-            {t('common:offline.actionDisabled')}
-          </AppText>
-        )}
+        {!isOnline && <OfflineHint />}
       </View>
     </FontScaleLimit>
   );
@@ -67,5 +58,4 @@ export default ProviderActions;
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
-  hint: { marginTop: SPACING.xs, textAlign: 'center' },
 });
