@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { COLORS, SPACING, TONES } from '../../constants/theme';
+import { COLORS, RADII, SPACING, TONES } from '../../constants/theme';
+import { useIsWideWindow } from '../../hooks/useIsWideWindow';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import TextLink from '../common/TextLink';
@@ -9,9 +10,10 @@ import Touchable from '../common/Touchable';
 // Offers the unread messages above those on screen.
 const SkippedMessagesBar = ({ unreadCount, onShowFirst, onMarkRead }) => {
   const { t } = useTranslation('threads');
+  const isWideWindow = useIsWideWindow();
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, isWideWindow && styles.rounded]}>
       <Touchable style={styles.showButton} onPress={onShowFirst}>
         <Icon name="arrow-up" size={16} color={COLORS.link} />
         <AppText
@@ -42,6 +44,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     backgroundColor: TONES.info.backgroundColor,
   },
+  rounded: { marginHorizontal: SPACING.lg, borderRadius: RADII.card },
   showButton: {
     flexDirection: 'row',
     flexShrink: 1,
