@@ -65,25 +65,27 @@ const ThreadPreview = ({ thread }) => {
 
   return (
     <View style={styles.row}>
-      {label && (
+      <View style={[styles.row, styles.preview]}>
+        {label && (
+          <AppText
+            color={COLORS.textSecondary}
+            language={i18n.language}
+            numberOfLines={1}
+            style={styles.label}
+          >
+            {`${label}:`}
+          </AppText>
+        )}
+        {icon && <Icon name={icon} size={16} />}
         <AppText
-          color={COLORS.textSecondary}
-          language={i18n.language}
+          weight={weight}
+          language={language}
           numberOfLines={1}
-          style={styles.label}
+          style={styles.text}
         >
-          {`${label}:`}
+          {normalizeLine(text)}
         </AppText>
-      )}
-      {icon && <Icon name={icon} size={16} />}
-      <AppText
-        weight={weight}
-        language={language}
-        numberOfLines={1}
-        style={styles.text}
-      >
-        {normalizeLine(text)}
-      </AppText>
+      </View>
       <CountBadge count={thread.unreadCount} />
     </View>
   );
@@ -93,6 +95,7 @@ export default ThreadPreview;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  preview: { flex: 1 },
   label: { maxWidth: '45%' },
-  text: { flex: 1 },
+  text: { flexShrink: 1 },
 });
