@@ -10,11 +10,13 @@ import ScrollContent from './ScrollContent';
 import SheetModal from './SheetModal';
 
 // Open for as long as it is mounted. With isDirty, closing asks first. With
-// isFullHeight, the children fill the sheet and scroll by themselves.
+// hasList, the children scroll by themselves. With isFullHeight, the sheet keeps
+// its size while a search changes the list.
 const BottomSheet = ({
   title,
   isDirty = false,
   isFullHeight = false,
+  hasList = false,
   footer,
   onClose,
   children,
@@ -64,7 +66,7 @@ const BottomSheet = ({
           onPress={handleRequestClose}
         />
       </View>
-      {isFullHeight ? (
+      {hasList ? (
         children
       ) : (
         <ScrollContent contentContainerStyle={styles.content}>
@@ -90,7 +92,7 @@ const styles = StyleSheet.create({
     paddingStart: SPACING.lg,
     paddingEnd: 6,
   },
-  title: { flex: 1, minWidth: 0 },
+  title: { flex: 1, minWidth: 0, paddingVertical: SPACING.sm },
   content: { paddingTop: SPACING.sm },
   footer: {
     gap: SPACING.sm,

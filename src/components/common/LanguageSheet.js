@@ -55,6 +55,7 @@ const LanguageSheet = ({
   return (
     <BottomSheet
       isFullHeight
+      hasList
       title={title ?? t('language.label')}
       onClose={onClose}
     >

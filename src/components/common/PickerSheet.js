@@ -35,7 +35,7 @@ const PickerSheet = ({
   );
 
   return (
-    <BottomSheet isFullHeight title={title} onClose={onClose}>
+    <BottomSheet isFullHeight hasList title={title} onClose={onClose}>
       <SearchField onSearch={onSearch} />
       <PagedList
         testID="picker-list"

@@ -2,7 +2,7 @@ import { useTicketHistory } from '../../hooks/useTickets';
 import PagedList from '../common/PagedList';
 import HistoryEventRow from './HistoryEventRow';
 
-// A timeline, newest first, that fills its parent and scrolls.
+// A timeline, newest first, that scrolls by itself.
 const TicketHistory = ({ ticketId }) => {
   const query = useTicketHistory(ticketId);
 

@@ -91,7 +91,7 @@ const TicketScreen = ({ route }) => {
       )}
       {isHistoryOpen && (
         <BottomSheet
-          isFullHeight
+          hasList
           title={t('ticket.history')}
           onClose={() => setIsHistoryOpen(false)}
         >
