@@ -32,7 +32,7 @@ const DocumentCard = ({ document, ...rowProps }) => {
       title={title}
       subtitle={joinParts(
         formatFileSize(sizeBytes),
-        isSaved && t('savedOnPhone'),
+        isSaved && t('savedOnDevice'),
       )}
       trailing={null}
       onPress={handlePress}

@@ -40,14 +40,14 @@ test('the search hides documents that do not match', async () => {
   expect(await screen.findByText('No matches')).toBeOnTheScreen();
 });
 
-test('an opened document is marked as saved on this phone', async () => {
+test('an opened document is marked as saved on this device', async () => {
   await openListWithDocument();
 
   await openPdf(TITLE);
   await pressButton('Back');
 
   expect(
-    await screen.findByText('1 KB · saved on this phone'),
+    await screen.findByText('1 KB · saved on this device'),
   ).toBeOnTheScreen();
 });
 

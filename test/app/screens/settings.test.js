@@ -117,19 +117,19 @@ test('a refused permission request offers the system settings', async () => {
   const device = await openSettingsWithPermission('denied', 'blocked');
 
   await pressButton(/Allow notifications/);
-  await pressButton(/Open phone settings/);
+  await pressButton(/Open device settings/);
 
   expect(device.controls.getSettingsOpenCount()).toBe(1);
 });
 
 test('the permission state is refreshed on return from the system settings', async () => {
   const device = await openSettingsWithPermission('blocked');
-  await screen.findByText('Turned off in this phone’s settings');
+  await screen.findByText('Turned off in this device’s settings');
 
   device.controls.setPermission('notifications', 'granted');
   setAppState('active');
 
-  expect(await screen.findByText('Allowed on this phone')).toBeOnTheScreen();
+  expect(await screen.findByText('Allowed on this device')).toBeOnTheScreen();
 });
 
 test('a changed password signs in', async () => {
