@@ -35,4 +35,6 @@ module.exports = {
   testTimeout: 180_000,
   // Each worker runs a server, and PostgreSQL allows 100 connections by default.
   maxWorkers: 2,
+  // Restarts a worker between files. Its heap would otherwise grow past 2 GB.
+  workerIdleMemoryLimit: '768MB',
 };
